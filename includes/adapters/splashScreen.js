@@ -1,0 +1,7 @@
+import BootSplash from 'react-native-bootsplash';
+
+export const splashScreen = {
+  hideSplashScreen() {
+    return BootSplash.hide({fade: true});
+  },
+};
