@@ -15,7 +15,7 @@ function buildFacts(today) {
       tax: buildEuroAmount(13.79),
     },
     paymentMethod: 'transfer',
-    iban: 'DE02 1203 0000 0000 2020 51',
+    iban: 'DE81 1234 5678 0048 2736 15',
     reference: 'RE 58203',
     deadlines: {
       payment: buildDeadline({
