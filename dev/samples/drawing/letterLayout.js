@@ -58,8 +58,8 @@ export function drawLetter(letter) {
     artwork: `
       ${drawTable()}
       ${drawSheet(SHEET)}
-      <circle cx="${LEFT + 38}" cy="358" r="38" fill="${color}" opacity=".22"/>
-      <path d="M${LEFT + 38} 320a38 38 0 0 1 0 76z" fill="${color}" opacity=".22"/>
+      <circle cx="${LEFT + 38}" cy="358" r="38" fill="${color}" opacity=".12"/>
+      <path d="M${LEFT + 38} 320a38 38 0 0 1 0 76z" fill="${color}" opacity=".12"/>
       <rect x="${SHEET.x}" y="${SHEET.y}" width="${SHEET.width}" height="20" fill="${color}"/>
       <rect x="${LEFT}" y="${totalBaseline - 37}" width="${RIGHT - LEFT}" height="54" rx="6" fill="${color}" opacity=".09"/>
       <path d="M${LEFT} 1622H${RIGHT}" stroke="${color}" stroke-width="2" opacity=".3"/>`,

@@ -1,5 +1,9 @@
 import {repeatShape} from './render';
 
+const OAK = {centerColor: '#d9b98f', edgeColor: '#b78d5f'};
+// For small subjects: tesseract.js drops text from an image that is mostly dark.
+export const MAPLE = {centerColor: '#f4e8d5', edgeColor: '#e4d0b2'};
+
 function drawGrainLine(index) {
   const x = index * 23 + ((index * 37) % 17) - 60;
   const bend = 34 * Math.sin(index / 5);
@@ -7,10 +11,10 @@ function drawGrainLine(index) {
 }
 
 /** Extends past the frame, so that a rotated drawing has no empty corners. */
-export function drawTable() {
+export function drawTable({centerColor, edgeColor} = OAK) {
   return `
     <radialGradient id="wood" cx=".4" cy=".35" r=".85">
-      <stop stop-color="#d9b98f"/><stop offset="1" stop-color="#b78d5f"/>
+      <stop stop-color="${centerColor}"/><stop offset="1" stop-color="${edgeColor}"/>
     </radialGradient>
     <filter id="shadow" x="-30%" y="-100%" width="160%" height="300%">
       <feGaussianBlur stdDeviation="16"/>

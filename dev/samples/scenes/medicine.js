@@ -1,6 +1,6 @@
 import {createSample} from '../createSample';
 import {repeatShape} from '../drawing/render';
-import {drawSheet, drawTable} from '../drawing/surfaces';
+import {drawSheet, drawTable, MAPLE} from '../drawing/surfaces';
 import wordingByLanguage from '../wording/medicine.json';
 
 const PRODUCT_NAME = 'Ibuprofen';
@@ -27,7 +27,7 @@ function buildDrawing() {
   return {
     rotation: -0.8,
     artwork: `
-      ${drawTable()}
+      ${drawTable(MAPLE)}
       <linearGradient id="foil" x2="1" y2="1">
         <stop stop-color="#e9edf0"/><stop offset=".5" stop-color="#b9c2ca"/><stop offset="1" stop-color="#dfe4e8"/>
       </linearGradient>
@@ -42,8 +42,8 @@ function buildDrawing() {
       </g>`,
     textRuns: [
       {...headingStyle, text: 'Musterpharm', y: 490, size: 36},
-      {...headingStyle, text: PRODUCT_NAME, y: 620, size: 116},
-      {...headingStyle, text: STRENGTH, y: 730, size: 80},
+      {...headingStyle, text: PRODUCT_NAME, y: 620, size: 92},
+      {...headingStyle, text: STRENGTH, y: 730, size: 72},
       {
         text: 'Bei leichten bis mäßig starken',
         x,

@@ -1,6 +1,6 @@
 import {createSample} from '../createSample';
 import {repeatShape} from '../drawing/render';
-import {drawTable} from '../drawing/surfaces';
+import {drawTable, MAPLE} from '../drawing/surfaces';
 import wordingByLanguage from '../wording/wine.json';
 
 const PRODUCER = 'Weingut Falkenlay';
@@ -17,7 +17,7 @@ function buildDrawing() {
   const style = {x: 750, anchor: 'middle', color: '#22301f'};
   return {
     artwork: `
-      ${drawTable()}
+      ${drawTable(MAPLE)}
       <linearGradient id="glass">
         <stop stop-color="#16301a"/><stop offset=".28" stop-color="#55803a"/><stop offset=".6" stop-color="#2f5526"/><stop offset="1" stop-color="#122615"/>
       </linearGradient>
@@ -27,7 +27,7 @@ function buildDrawing() {
       <linearGradient id="capsule">
         <stop stop-color="#8a6a24"/><stop offset=".3" stop-color="#ecd28a"/><stop offset="1" stop-color="#7a5c1c"/>
       </linearGradient>
-      <path d="${BOTTLE_OUTLINE}" transform="translate(44 26)" fill="#2a1a0a" opacity=".5" filter="url(#shadow)"/>
+      <path d="${BOTTLE_OUTLINE}" transform="translate(44 26)" fill="#2a1a0a" opacity=".26" filter="url(#shadow)"/>
       <path d="${BOTTLE_OUTLINE}" fill="url(#glass)"/>
       <path d="M700 540c-24 150-140 220-146 400" fill="none" stroke="#fff" stroke-width="18" stroke-linecap="round" opacity=".25"/>
       <rect x="666" y="180" width="168" height="270" rx="12" fill="url(#capsule)"/>
@@ -38,7 +38,7 @@ function buildDrawing() {
       <g fill="none" stroke="#b5c48f" stroke-width="9" stroke-linecap="round">${repeatShape(9, drawVineRow)}</g>`,
     textRuns: [
       {...style, text: PRODUCER, y: 1280, size: 40, font: 'bold'},
-      {...style, text: GRAPE, y: 1384, size: 84, font: 'heading'},
+      {...style, text: GRAPE, y: 1384, size: 76, font: 'heading'},
       {...style, text: `${VINTAGE} trocken`, y: 1468, size: 46},
       {...style, text: 'MOSEL', y: 1548, size: 46, font: 'condensed'},
       {...style, text: '750 ml, 12 % vol', y: 1614},
