@@ -29,15 +29,21 @@ function isMonetary(printed, quoted) {
   );
 }
 
+/** Matches the digits of `value` in any notation; only such lines are parsed. */
+function buildDigitPattern(value) {
+  const digits = String(value).match(/\d/g) ?? [];
+  return new RegExp(`(?:^|\\D)${digits.join('\\D?')}0*(?!\\d)`);
+}
+
 /** Returns the verification of `amount`, a `{value, currency, quote}`. */
 export function checkAmount(amount, pageText) {
   if (!pageText) {
     return UNAVAILABLE;
   }
   const decimalCount = getDecimalCount(amount.currency);
-  const digits = String(Math.abs(amount.value)).replace('.', '');
+  const digitPattern = buildDigitPattern(amount.value);
   const findMatches = line =>
-    line.replace(/\D+/g, '').includes(digits)
+    digitPattern.test(line)
       ? findAmounts(line, decimalCount).filter(printed =>
           isSameAmount(printed, amount),
         )

@@ -139,5 +139,5 @@ export const getQualifierType = createWordLookup({
     'calendar kalender weiteren de takvim календарных календарного календарних 个 自然',
   mon_sat_days: 'werk ouvrable ouvrables',
   mon_fri_days:
-    'business working arbeits bankarbeits geschäfts ouvré ouvrés hábil hábiles laborables lavorativo lavorativi útil úteis robocze roboczych lucrătoare iş рабочих рабочего робочих робочого عمل کاری 工作 कार्य làm',
+    'business working arbeits bankarbeits geschäfts ouvré ouvrés hábil hábiles laborables lavorativo lavorativi útil úteis robocze roboczych lucrătoare iş рабочих рабочего робочих робочого عمل کاری 工作 कार्य làm_việc',
 });

@@ -7,6 +7,8 @@ const TOKEN = new RegExp(
   [
     '\\d+(?:[.,/]\\d+)*',
     '[一二两三四五六七八九十百]+|个月|星期|工作|自然|[\\u4e00-\\u9fff]',
+    // Without diacritics, Vietnamese `làm` (work) alone equals `lăm` (five).
+    'lam viec',
     // Ukrainian has an apostrophe inside words.
     `[${LETTERS}]+(?:-[a-z]+|'[\\u0400-\\u052f]+)*`,
     '[.,;|]',

@@ -7,7 +7,7 @@ import {
 } from './pageText';
 import {createWordLookup} from './vocabulary';
 
-const NUMBER = "\\d{1,3}(?: \\d{3})+(?![.,]?\\d)|\\d+(?:[.,'\\u066b]\\d+)*";
+const NUMBER = "\\b\\d{1,3}(?: \\d{3})+(?![.,]?\\d)|\\d+(?:[.,'\\u066b]\\d+)*";
 const UNIT = `i\\. ?[eu]\\b\\.?|u\\. ?i\\b\\.?|%|[毫微]?[克升]|[${LETTERS}]+`;
 // `25 mg`, `250 mg/5 ml`, `20 mg/g` or `160/12,5 mg`.
 const STRENGTH = new RegExp(
