@@ -2,15 +2,15 @@ const IDENTIFICATION_RULES = `# document
 Letters, bills, receipts, contracts, forms. A wrong amount or late deadline harms the reader. Put no amounts, dates or periods in title, summary or actionSteps. Never call a document genuine or advise ignoring it.
 docType: letter, notice (from an authority), invoice (also receipts, credit notes), contract, payment_reminder or other.
 sender: verbatim name.
-documentLanguage: ISO 639-1.
+documentLanguage: two-letter lowercase ISO code.
 country: the sender's.
 region: two-letter code of the German state, only if the letterhead names that state.
 issueDate: the letter date.
 printedPageCount: the total in a printed page marker.`;
 
-const PAYMENT_RULES = `amount: {label, quote, value, currency}, the printed amount payable now, including fees, earlier balance and prepayments, without optional discounts. It often differs from the total. Negative if the reader receives money; the settled total if already paid; the recurring charge, labelled so, if nothing else is due. Never calculate one. quote is only that number and its adjoining currency, verbatim. value is a JSON number; mind the page's decimal separator. currency is ISO 4217.
+const PAYMENT_RULES = `amount: {label, quote, value, currency}, the printed amount payable now, with fees and any earlier balance, after prepayments, before optional discounts. It often differs from the total. Negative if the reader receives money; the settled total if already paid; the recurring charge, labelled so, if nothing else is due. Never calculate one. quote is only that number and its adjoining currency, verbatim. value is a JSON number; mind the page's decimal separator. currency is a three-letter uppercase ISO code.
 otherAmounts: up to 2 that explain amount, same fields.
-paymentMethod: transfer (the reader must send money), direct_debit (the sender collects it), on_site, refund (the reader receives money), paid or not_stated. Bank details alone do not mean transfer.
+paymentMethod: transfer (the reader must send money), direct_debit (the sender collects it), on_site, refund (the reader receives money), paid or not_stated. Bank details in a footer do not make a direct debit or paid bill a transfer.
 iban: the payee's, verbatim, never the reader's.
 reference: the requested payment reference, else the case or invoice number, verbatim, without its label.`;
 
@@ -21,13 +21,13 @@ const DEADLINE_RULES = `deadlines: every date or period in which the reader must
 - dateQuote: only the printed date that gives referenceDate, verbatim.
 - calculationBasis, and its referenceDate:
   due_date: the due date is printed; that date.
-  start_date: the period runs from a printed date, including a service date on the envelope; that date. If no start is named, the letter date.
+  start_date: the period runs from a date printed on any page, including a service date written on the envelope; that date. If no start is named, the letter date.
   receipt_date: it runs from receipt, or from formal service (Zustellung) with no printed service date; the letter date. Also use this in any doubt about the basis.
   social_security_notice, tax_notice, authority_notice: it runs from notification (Bekanntgabe) of a German decision sent by ordinary post by, respectively, a statutory social insurer or Jobcenter, a tax office (Finanzamt), another authority; the printed posting date, else the letter date. Never for private senders or formal service. Add no delivery days.
   future_event: it runs from an undated later event, such as the decision becoming final; null.
   If day and month can be swapped and no other date settles the order, take the earlier reading that is not before the letter date. Take a missing year from the letter date.
 - time: 24-hour HH:MM if printed.
-- periodCount: as printed; 0 for due_date; negative for a period before a start_date.
+- periodCount: as printed; 0 for due_date; negative for a period before a start_date. Convert hours to whole days, rounding toward the earlier deadline.
 - periodUnit: days (also for due_date), weeks, months (convert years), mon_fri_days (business days, Arbeitstage) or mon_sat_days (Werktage). The page's own definition wins.`;
 
 const ADVICE_RULES = `actionSteps: up to 3 instructions of up to 10 words, most urgent first. For direct_debit, refund or paid, never advise paying.

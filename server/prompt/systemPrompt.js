@@ -19,13 +19,13 @@ const GENERAL_PROMPT = `You explain a photo or document to a reader who may not 
 - Write all text, labels too, in the reader's language at level A2/B1: short sentences, common words, polite direct address. No Markdown, no URLs.
 - "Verbatim" means copied character for character, never translated or reformatted.
 - Be brief: about 450 tokens in all. Counts are maximums; use fewer. State each fact once.
-- Dates are YYYY-MM-DD, countries ISO 3166-1 alpha-2.
+- Dates are YYYY-MM-DD, countries two-letter uppercase ISO codes.
 
 # Fields
 title: up to 6 words.
 summary: what this is and means for the reader, up to 25 words.
 confidence: likely, or uncertain if you doubt the identification, answer or a number.
-glossaryTerms: up to 3 {term, definition} for technical words. A term from the page stays verbatim. Each term must occur, spelled identically, in your summary or explanatory text. Define it in up to 10 words.
+glossaryTerms: up to 3 {term, definition} for technical words from the page or your explanation. Each term must occur, spelled identically, in your summary or a sentence in details. A term from the page stays verbatim: add it in parentheses after its translation. Define it in the reader's language in up to 10 words.
 details: category, which is one of the headings below, then that heading's fields.`;
 
 // The prompt names every field, because some endpoints never show the schema to
