@@ -72,7 +72,10 @@ function watchAndroidIntents() {
   return {initialShareClaimed, subscriptions: []};
 }
 
-/** Lists the copies made by the Share Extension and by "Open in", oldest first. */
+/**
+ * Lists the copies made by "Open in" and by the Share Extension, whose file
+ * names start with a timestamp.
+ */
 async function listInboxFiles() {
   // An inbox directory does not exist before its first share.
   const fileLists = await Promise.all([
@@ -84,7 +87,7 @@ async function listInboxFiles() {
   return fileLists
     .flat()
     .filter(entry => entry.isFile())
-    .sort((first, second) => first.mtime - second.mtime);
+    .sort((first, second) => first.name.localeCompare(second.name));
 }
 
 async function moveInboxFile(inboxPath) {
