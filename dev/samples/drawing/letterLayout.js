@@ -3,7 +3,9 @@ import {drawSheet, drawTable} from './surfaces';
 const SHEET = {x: 200, y: 222, width: 1100, height: 1556};
 const LEFT = 290;
 const RIGHT = 1210;
-const LINE_HEIGHT = 42;
+// Narrower than the body text: tesseract.js drops an isolated column of amounts.
+const TABLE_RIGHT = 950;
+const LINE_HEIGHT = 44;
 const ROW_HEIGHT = 52;
 const BODY_TOP = 830;
 const MUTED_COLOR = '#454d59';
@@ -29,7 +31,7 @@ function layoutRows(rows, top) {
     const font = index === rows.length - 1 ? 'bold' : 'body';
     return [
       {text: label, x: LEFT + 20, y, font},
-      {text: value, x: RIGHT - 20, y, font, size: 30, anchor: 'end'},
+      {text: value, x: TABLE_RIGHT - 20, y, font, anchor: 'end'},
     ];
   });
 }
@@ -61,7 +63,7 @@ export function drawLetter(letter) {
       <circle cx="${LEFT + 38}" cy="358" r="38" fill="${color}" opacity=".12"/>
       <path d="M${LEFT + 38} 320a38 38 0 0 1 0 76z" fill="${color}" opacity=".12"/>
       <rect x="${SHEET.x}" y="${SHEET.y}" width="${SHEET.width}" height="20" fill="${color}"/>
-      <rect x="${LEFT}" y="${totalBaseline - 37}" width="${RIGHT - LEFT}" height="54" rx="6" fill="${color}" opacity=".09"/>
+      <rect x="${LEFT}" y="${totalBaseline - 37}" width="${TABLE_RIGHT - LEFT}" height="54" rx="6" fill="${color}" opacity=".09"/>
       <path d="M${LEFT} 1622H${RIGHT}" stroke="${color}" stroke-width="2" opacity=".3"/>`,
     textRuns: [
       ...layoutHeader(letter),

@@ -19,7 +19,7 @@ function renderTextRun({
   text,
   x,
   y,
-  size = 28,
+  size = 30,
   font = 'body',
   color = '#1b2028',
   anchor = 'start',

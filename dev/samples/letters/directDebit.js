@@ -11,7 +11,7 @@ function buildFacts(today) {
     amount: buildEuroAmount(39.98),
     otherAmounts: {plan: buildEuroAmount(34.99), data: buildEuroAmount(4.99)},
     paymentMethod: 'direct_debit',
-    iban: 'DE09 1234 5678 5392 8471 62',
+    iban: 'DE55 1234 5678 5392 8465 28',
     reference: 'FW 7730 5526',
     deadlines: {
       debit: buildDeadline({
