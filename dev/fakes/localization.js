@@ -1,0 +1,3 @@
+export function createFakeLocalization(device) {
+  return {getSystemLocales: () => [device.getState().systemLocale]};
+}

@@ -1,0 +1,3 @@
+export function createFakeMapView() {
+  return null;
+}

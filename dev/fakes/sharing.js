@@ -1,0 +1,10 @@
+export function createFakeSharing(device) {
+  async function recordItem(item) {
+    device.setState(state => ({sharedItems: [...state.sharedItems, item]}));
+  }
+
+  return {
+    shareText: text => recordItem({text}),
+    sharePdf: uri => recordItem({uri}),
+  };
+}

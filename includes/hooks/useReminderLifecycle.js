@@ -1,0 +1,2 @@
+/** Reconciles reminders with the OS and opens the Result of a tapped notification. */
+export function useReminderLifecycle() {}

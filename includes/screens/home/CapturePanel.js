@@ -1,0 +1,55 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import AppText from '../../components/AppText';
+import GradientBackground from '../../components/GradientBackground';
+import Icon from '../../components/Icon';
+import {RADIUS, SPACING} from '../../styles/theme';
+import CategoryChips from './CategoryChips';
+
+/** `children` are the shutter and the actions beside it. */
+export default function CapturePanel({category, onCategoryChange, children}) {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.panel, {paddingBottom: insets.bottom + SPACING.sm}]}>
+      <GradientBackground />
+      <CategoryChips value={category} onChange={onCategoryChange} />
+      <View style={styles.actions}>{children}</View>
+      <View style={styles.privacyNote}>
+        <Icon name="lock-closed-outline" size={14} color="onGradientMuted" />
+        <AppText
+          variant="caption"
+          color="onGradientMuted"
+          maxFontSizeMultiplier={1.5}
+          style={styles.privacyText}>
+          {t('home.privacyNote')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    paddingTop: SPACING.md,
+    gap: SPACING.sm,
+    borderTopStartRadius: RADIUS.sheet,
+    borderTopEndRadius: RADIUS.sheet,
+    overflow: 'hidden',
+  },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingHorizontal: SPACING.xs,
+  },
+  privacyNote: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: SPACING.lg,
+  },
+  privacyText: {flexShrink: 1},
+});

@@ -1,0 +1,5 @@
+import ScreenHeader from '../../components/ScreenHeader';
+
+export default function PdfViewerScreen() {
+  return <ScreenHeader />;
+}

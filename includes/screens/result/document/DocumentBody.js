@@ -1,0 +1,5 @@
+import SummaryCard from '../SummaryCard';
+
+export default function DocumentBody() {
+  return <SummaryCard />;
+}

@@ -1,0 +1,3 @@
+export default function PdfCard() {
+  return null;
+}
