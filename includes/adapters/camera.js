@@ -1,6 +1,7 @@
-import {useImperativeHandle} from 'react';
+import {useEffect, useImperativeHandle, useState} from 'react';
 import {
   Camera,
+  getDefaultCameraDevice,
   useCameraDevice,
   useCameraPermission,
   usePhotoOutput,
@@ -10,11 +11,18 @@ function useCameraAccess() {
   const {hasPermission, canRequestPermission, requestPermission} =
     useCameraPermission();
   const device = useCameraDevice('back');
+  // `device` is also undefined while the library enumerates the cameras.
+  const [isEnumerated, setIsEnumerated] = useState(false);
+
+  useEffect(() => {
+    getDefaultCameraDevice('back').finally(() => setIsEnumerated(true));
+  }, []);
+
   return {
     hasPermission,
     canRequestPermission,
     requestPermission,
-    hasDevice: Boolean(device),
+    hasDevice: Boolean(device) || !isEnumerated,
     hasTorch: Boolean(device?.hasTorch),
   };
 }
