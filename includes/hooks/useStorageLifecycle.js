@@ -2,16 +2,25 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showErrorMessage} from './flashMessages';
 import {useOnForeground} from './useOnForeground';
-import {useStores} from './useStores';
+import {useAnalysisStore, useStores} from './useStores';
 
-/** Loads the history, reports failed writes and retries them on each foreground. */
+/** Loads and indexes the history, reports failed writes and retries them on each foreground. */
 export function useStorageLifecycle() {
   const {t} = useTranslation();
   const {analysisStore, writeQueueStore} = useStores();
+  const isLoaded = useAnalysisStore(state => state.loadStatus === 'loaded');
 
   useEffect(() => {
     analysisStore.getState().loadAnalyses();
   }, [analysisStore]);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    if (isLoaded) {
+      analysisStore.getState().indexAnalyses(controller.signal);
+    }
+    return () => controller.abort();
+  }, [analysisStore, isLoaded]);
 
   // `failureCount` is the only state of the write queue.
   useEffect(

@@ -1,45 +1,131 @@
 import {createStore} from 'zustand';
-import {getAnalysisKey, readAnalyses} from './analysisStorage';
+import {findPartitionIndex} from '../domain/history/binarySearch';
+import {createSearchIndex} from '../domain/history/searchIndex';
+import {
+  ANALYSIS_KEY_PATTERN,
+  getAnalysisKey,
+  readAnalyses,
+} from './analysisStorage';
+import {forEachInChunks} from './forEachInChunks';
 
-function sortNewestFirst(analyses) {
-  return analyses.sort((first, second) =>
-    first.createdAt < second.createdAt ? 1 : -1,
-  );
+/** The id breaks ties, so that the order is the same after a restart. */
+function compareNewestFirst(first, second) {
+  if (first.createdAt !== second.createdAt) {
+    return first.createdAt > second.createdAt ? -1 : 1;
+  }
+  return first.id < second.id ? -1 : 1;
 }
 
 export function createAnalysisStore(storage, writeValue) {
-  return createStore((set, get) => ({
-    /** Newest first. */
-    analyses: [],
-    unreadableIds: [],
-    loadStatus: 'loading',
+  const searchIndex = createSearchIndex();
+  const analysisById = new Map();
+  // Storage can lag behind memory, so a load must not restore what was removed.
+  const removedIds = new Set();
+  let areAllRemoved = false;
+  let pendingLoad = null;
 
-    async loadAnalyses() {
-      try {
-        const {analyses, unreadableIds} = await readAnalyses(storage);
-        const inMemoryIds = new Set(get().analyses.map(({id}) => id));
-        const storedAnalyses = analyses.filter(({id}) => !inMemoryIds.has(id));
-        set({
-          analyses: sortNewestFirst([...get().analyses, ...storedAnalyses]),
-          unreadableIds,
-          loadStatus: 'loaded',
-        });
-      } catch {
-        set({loadStatus: 'failed'});
+  function isSuperseded(analysisId) {
+    return (
+      areAllRemoved ||
+      removedIds.has(analysisId) ||
+      analysisById.has(analysisId)
+    );
+  }
+
+  return createStore((set, get) => {
+    function copyAnalysesWithout(analysisId) {
+      const analyses = get().analyses.slice();
+      if (analysisById.has(analysisId)) {
+        analyses.splice(analyses.indexOf(analysisById.get(analysisId)), 1);
       }
-    },
+      return analyses;
+    }
 
-    /** Inserts or replaces a record, in memory at once. Resolves whether storage took the write. */
-    saveAnalysis(analysis) {
-      const others = get().analyses.filter(({id}) => id !== analysis.id);
-      set({analyses: sortNewestFirst([analysis, ...others])});
-      return writeValue(getAnalysisKey(analysis.id), JSON.stringify(analysis));
-    },
+    function mergeStoredAnalyses(stored) {
+      const additions = stored.analyses.filter(({id}) => !isSuperseded(id));
+      additions.forEach(analysis => analysisById.set(analysis.id, analysis));
+      set({
+        analyses: get().analyses.concat(additions).sort(compareNewestFirst),
+        unreadableIds: stored.unreadableIds.filter(id => !isSuperseded(id)),
+        loadStatus: 'loaded',
+      });
+    }
 
-    /** Removes the record only, in memory at once. Resolves whether storage took the write. */
-    removeAnalysis(analysisId) {
-      set({analyses: get().analyses.filter(({id}) => id !== analysisId)});
-      return writeValue(getAnalysisKey(analysisId), null);
-    },
-  }));
+    function reportLoadFailure() {
+      set({loadStatus: areAllRemoved ? 'loaded' : 'failed'});
+    }
+
+    return {
+      /** Newest first. Records are immutable: save a changed copy. */
+      analyses: [],
+      unreadableIds: [],
+      /** `loading`, `loaded` or `failed`. */
+      loadStatus: 'loading',
+      searchIndex,
+
+      /** Never writes. Concurrent calls share one read. */
+      loadAnalyses() {
+        if (!pendingLoad) {
+          set({loadStatus: 'loading'});
+          pendingLoad = readAnalyses(storage)
+            .then(mergeStoredAnalyses, reportLoadFailure)
+            .finally(() => {
+              pendingLoad = null;
+            });
+        }
+        return pendingLoad;
+      },
+
+      /** Fills `searchIndex` in chunks, newest first, until `signal` is aborted. */
+      indexAnalyses(signal) {
+        return forEachInChunks(get().analyses, searchIndex.indexAnalysis, {
+          signal,
+        });
+      },
+
+      /**
+       * Inserts or replaces a record, in memory at once, but never an unreadable
+       * one. Resolves whether storage took the write.
+       */
+      async saveAnalysis(analysis) {
+        if (get().unreadableIds.includes(analysis.id)) {
+          return false;
+        }
+        const analyses = copyAnalysesWithout(analysis.id);
+        const index = findPartitionIndex(
+          analyses,
+          other => compareNewestFirst(other, analysis) < 0,
+        );
+        analyses.splice(index, 0, analysis);
+        analysisById.set(analysis.id, analysis);
+        // Queued before `set`, because a subscriber may save a newer version.
+        const write = writeValue(
+          getAnalysisKey(analysis.id),
+          JSON.stringify(analysis),
+        );
+        set({analyses});
+        return write;
+      },
+
+      /** Removes the record only, in memory at once. Resolves whether storage took the write. */
+      removeAnalysis(analysisId) {
+        const analyses = copyAnalysesWithout(analysisId);
+        analysisById.delete(analysisId);
+        removedIds.add(analysisId);
+        set({analyses});
+        return writeValue(getAnalysisKey(analysisId), null);
+      },
+
+      /**
+       * Removes every record in one batch, including those that are unreadable,
+       * not yet loaded or not yet written. Resolves whether storage took the write.
+       */
+      removeAllAnalyses() {
+        areAllRemoved = true;
+        analysisById.clear();
+        set({analyses: [], unreadableIds: [], loadStatus: 'loaded'});
+        return writeValue(ANALYSIS_KEY_PATTERN, null);
+      },
+    };
+  });
 }
