@@ -5,6 +5,6 @@ export function createFakeSharing(device) {
 
   return {
     shareText: text => recordItem({text}),
-    sharePdf: uri => recordItem({uri}),
+    sharePdf: (uri, fileName) => recordItem({uri, fileName}),
   };
 }

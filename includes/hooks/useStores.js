@@ -11,6 +11,10 @@ export function useAnalysisStore(selector) {
   return useStore(useStores().analysisStore, selector);
 }
 
+export function usePendingScanStore(selector) {
+  return useStore(useStores().pendingScanStore, selector);
+}
+
 export function useSettingsStore(selector) {
   return useStore(useStores().settingsStore, selector);
 }
