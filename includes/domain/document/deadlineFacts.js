@@ -1,3 +1,4 @@
+import {getDeadlineState} from '../deadlines/deadlineState';
 import {computeDueDate} from '../deadlines/dueDate';
 import {resolveReferenceDate} from '../deadlines/referenceDate';
 import {
@@ -57,6 +58,7 @@ function mergeDeadline(deadline, rule, details, pageText) {
   return {
     ...rule,
     ...deadline,
+    ruleDueDate: computed.dueDate,
     isCalculated,
     calculationSteps: isCalculated ? computed.calculationSteps : [],
     ambiguousDates: isFromRule && !receiptDate ? rule.ambiguousDates : null,
@@ -73,7 +75,7 @@ function mergeDeadline(deadline, rule, details, pageText) {
 }
 
 /** Returns the `deadlines` of `buildDocumentFacts`, in stored order. */
-export function buildDeadlineFacts(analysis, details, pageText) {
+export function buildDeadlineFacts(analysis, details, pageText, now) {
   // The stored date was resolved against `fullText` even where that verifies nothing.
   const resolutionText = pageText ?? buildPageText(analysis.fullText);
   return analysis.deadlines.map((deadline, index) => {
@@ -82,7 +84,8 @@ export function buildDeadlineFacts(analysis, details, pageText) {
       ...rule,
       ...resolveReferenceDate(rule, details, resolutionText),
     };
-    return mergeDeadline(deadline, resolvedRule, details, pageText);
+    const state = now ? getDeadlineState(deadline, now) : deadline.state;
+    return mergeDeadline({...deadline, state}, resolvedRule, details, pageText);
   });
 }
 

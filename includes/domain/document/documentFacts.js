@@ -21,7 +21,8 @@ function buildWarnings({pageCount}, details, {iban}) {
 /**
  * Derives what Result, History, copy, share and export show about a document.
  * Returns null for any other category. Dates are `YYYY-MM-DD`. A `verification`
- * is `{status: 'verified' | 'unverified' | 'unavailable', excerpt}`.
+ * is `{status: 'verified' | 'unverified' | 'unavailable', excerpt}`. Deadline
+ * states are those at the Date `now`, or the stored ones when it is omitted.
  *
  * {
  *   isVerificationAvailable,  // false: one note replaces the per-value marks
@@ -36,6 +37,7 @@ function buildWarnings({pageCount}, details, {iban}) {
  *   deadlines: [{
  *     ...rule,                // deadlineType, quote, time, calculationBasis, ...
  *     ...storedDeadline,      // id, label, dueDate, state, receiptDate, ...
+ *     ruleDueDate,            // the date before any edit by the user, or null
  *     isCalculated,
  *     calculationSteps,       // see `computeDueDate`; empty unless calculated
  *     ambiguousDates,         // [earlier, later] readings of the printed date, or null
@@ -55,7 +57,7 @@ function buildWarnings({pageCount}, details, {iban}) {
  *   needsComparison,          // the amount or primary deadline needs it (History row)
  * }
  */
-export function buildDocumentFacts(analysis) {
+export function buildDocumentFacts(analysis, now) {
   if (analysis.category !== 'document') {
     return null;
   }
@@ -70,7 +72,7 @@ export function buildDocumentFacts(analysis) {
   const otherAmounts = details.otherAmounts.map(addVerification);
   const amounts = [amount, ...otherAmounts].filter(Boolean);
   const payment = buildPaymentFacts(details, pageText);
-  const deadlines = buildDeadlineFacts(analysis, details, pageText);
+  const deadlines = buildDeadlineFacts(analysis, details, pageText, now);
   const primaryDeadline = selectPrimaryDeadline(deadlines);
 
   return {

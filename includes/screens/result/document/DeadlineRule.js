@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../../components/AppText';
+import {describeCalculationSteps} from '../../../domain/deadlines/deadlineText';
+import {getLanguageCode} from '../../../domain/languages';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useTheme} from '../../../hooks/useTheme';
+import {RADIUS, SPACING} from '../../../styles/theme';
+import {useResult} from '../useResult';
+
+/** The period as the letter words it, and the steps from it to the due date. */
+export default function DeadlineRule({deadline}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const formatters = useFormatters();
+  const {reply} = useResult();
+  const steps = describeCalculationSteps(deadline, t, formatters);
+
+  return (
+    <View
+      accessible
+      style={[
+        styles.rule,
+        {backgroundColor: colors.background, borderColor: colors.border},
+      ]}>
+      <AppText
+        variant="caption"
+        color="muted"
+        language={getLanguageCode(reply.details.documentLanguage)}>
+        {t('calculation.quote', {quote: deadline.quote})}
+      </AppText>
+      {steps.map((step, index) => (
+        <AppText
+          key={step}
+          variant={index === steps.length - 1 ? 'captionStrong' : 'caption'}>
+          {step}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rule: {
+    alignItems: 'flex-start',
+    gap: SPACING.xs,
+    padding: SPACING.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.small,
+  },
+});

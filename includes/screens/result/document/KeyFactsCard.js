@@ -1,0 +1,69 @@
+import {Fragment} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Divider} from 'react-native-paper';
+import Card from '../../../components/Card';
+import Notice from '../../../components/Notice';
+import {describePaymentInstruction} from '../../../domain/document/documentText';
+import AmountFigure from './AmountFigure';
+import DeadlineDetails from './DeadlineDetails';
+import DeadlineFigure from './DeadlineFigure';
+import FigurePair from './FigurePair';
+import ReminderButton from './reminder/ReminderButton';
+
+/** A date beside an amount reads as "pay by", so any other date needs its own label. */
+function isSinglePayment({amount, payment, deadlines}) {
+  return (
+    amount !== null &&
+    payment.isTransferDue &&
+    deadlines.length === 1 &&
+    deadlines[0].deadlineType === 'payment' &&
+    deadlines[0].dueDate !== null
+  );
+}
+
+/** Earliest first; deadlines without a date come last. */
+function sortByDueDate(deadlines) {
+  const getSortKey = ({dueDate}) =>
+    dueDate ? Date.parse(dueDate) : Number.MAX_SAFE_INTEGER;
+  return [...deadlines].sort(
+    (first, second) => getSortKey(first) - getSortKey(second),
+  );
+}
+
+/** The amount and every deadline. Renders nothing for a document with neither. */
+export default function KeyFactsCard({facts, now}) {
+  const {t} = useTranslation();
+  const deadlines = sortByDueDate(facts.deadlines);
+  // PaymentCard gives the instruction for a transfer.
+  const instruction = facts.payment.isTransferDue
+    ? null
+    : describePaymentInstruction(facts, t);
+  const hasPayment = facts.amount !== null || instruction !== null;
+
+  if (!hasPayment && deadlines.length === 0) {
+    return null;
+  }
+  return (
+    <Card>
+      {isSinglePayment(facts) ? (
+        <>
+          <FigurePair facts={facts} now={now} />
+          <DeadlineDetails deadline={facts.primaryDeadline} now={now} />
+        </>
+      ) : (
+        <>
+          {facts.amount && <AmountFigure facts={facts} hasLabel />}
+          {instruction && <Notice message={instruction} />}
+          {deadlines.map((deadline, index) => (
+            <Fragment key={deadline.id}>
+              {(hasPayment || index > 0) && <Divider bold />}
+              <DeadlineFigure deadline={deadline} now={now} hasLabel />
+              <DeadlineDetails deadline={deadline} now={now} />
+            </Fragment>
+          ))}
+        </>
+      )}
+      <ReminderButton deadlines={deadlines} now={now} />
+    </Card>
+  );
+}
