@@ -1,3 +1,6 @@
+// Android's CursorWindow: a larger value can be written but not read.
+const MAX_READABLE_LENGTH = 2 * 1024 * 1024;
+
 function createMemoryDatabase() {
   const values = new Map();
   return {
@@ -8,7 +11,10 @@ function createMemoryDatabase() {
   };
 }
 
-/** AsyncStorage's API over `database`, which has the API of idb-keyval. */
+/**
+ * AsyncStorage's API over `database`, which has the API of idb-keyval. It follows
+ * the device's `isStorageFull`, `isKeyListingFailing` and `storageReadDelayMs`.
+ */
 export function createFakeStorage(device, database = createMemoryDatabase()) {
   function assertWritable() {
     if (device.getState().isStorageFull) {
@@ -21,15 +27,32 @@ export function createFakeStorage(device, database = createMemoryDatabase()) {
     await database.delMany(keys);
   }
 
+  async function readValues(keys) {
+    const values = await database.getMany(keys);
+    if (values.some(value => value?.length > MAX_READABLE_LENGTH)) {
+      throw new Error('Row too big to fit into CursorWindow');
+    }
+    return values.map(value => value ?? null);
+  }
+
   return {
-    getAllKeys: () => database.keys(),
+    async getAllKeys() {
+      if (device.getState().isKeyListingFailing) {
+        throw new Error('Database Error');
+      }
+      return database.keys();
+    },
     async getItem(key) {
-      const [value] = await database.getMany([key]);
-      return value ?? null;
+      const [value] = await readValues([key]);
+      return value;
     },
     async multiGet(keys) {
-      const values = await database.getMany(keys);
-      return keys.map((key, index) => [key, values[index] ?? null]);
+      const values = await readValues(keys);
+      const {storageReadDelayMs} = device.getState();
+      if (storageReadDelayMs) {
+        await new Promise(resolve => setTimeout(resolve, storageReadDelayMs));
+      }
+      return keys.map((key, index) => [key, values[index]]);
     },
     async setItem(key, value) {
       assertWritable();

@@ -21,8 +21,12 @@ export function extractGlossaryTerms(analysis) {
     .filter(({term, definition}) => term !== '' && definition !== '');
 }
 
+export function createCollator(language) {
+  return new Intl.Collator(language, {sensitivity: 'base', numeric: true});
+}
+
 /** A leading quotation mark or section sign does not decide the order. */
-export function getSortKey(term) {
+function getSortKey(term) {
   return term.replace(LEADING_SYMBOLS, '');
 }
 

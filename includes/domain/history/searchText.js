@@ -34,7 +34,7 @@ const VARIANT_CHARACTER = new RegExp(
 
 /**
  * Returns the string that search compares. Each character is mapped on its own
- * and whitespace is kept, which `findMatchRanges` relies on.
+ * and whitespace is kept, which `findSourceIndex` relies on.
  */
 export function normalizeSearchText(text) {
   return normalizeDigits(text)

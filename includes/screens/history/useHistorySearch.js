@@ -1,0 +1,25 @@
+import {useDeferredValue, useMemo} from 'react';
+import {buildAnalysisPredicate} from '../../domain/history/filters';
+import {parseQuery} from '../../domain/history/searchText';
+import {useChunkedFilter} from '../../hooks/useChunkedFilter';
+import {useAnalysisStore} from '../../hooks/useStores';
+
+/** Returns `{matches, isComplete, isFiltered, queryWords}` for `filters`. */
+export function useHistorySearch(filters, now) {
+  const analyses = useAnalysisStore(state => state.analyses);
+  const searchIndex = useAnalysisStore(state => state.searchIndex);
+  // The field and the chips render first, the list afterwards.
+  const deferredFilters = useDeferredValue(filters);
+  const {query} = deferredFilters;
+  const queryWords = useMemo(() => parseQuery(query), [query]);
+  const predicate = useMemo(
+    () => buildAnalysisPredicate(deferredFilters, {searchIndex, now}),
+    [deferredFilters, searchIndex, now],
+  );
+
+  return {
+    ...useChunkedFilter(analyses, predicate),
+    isFiltered: predicate !== null,
+    queryWords,
+  };
+}
