@@ -9,6 +9,7 @@ export default function OptionRow({
   label,
   description,
   language,
+  descriptionLanguage,
   icon,
   isSelected,
   onPress,
@@ -27,12 +28,19 @@ export default function OptionRow({
           {label}
         </AppText>
         {description && (
-          <AppText variant="caption" color="muted">
+          <AppText
+            variant="caption"
+            color="muted"
+            language={descriptionLanguage}>
             {description}
           </AppText>
         )}
       </View>
-      {isSelected && <Icon name="checkmark-circle" />}
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        color={isSelected ? 'primary' : 'muted'}
+        size={24}
+      />
     </Touchable>
   );
 }

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import {normalizeLocale} from './languages';
 
 const DATE_STYLES = {
   short: {day: 'numeric', month: 'short', year: 'numeric'},
@@ -28,7 +29,9 @@ function getIntlFormatter(IntlFormat, locale, options) {
   return intlFormatters.get(key);
 }
 
-export function createFormatters(locale) {
+export function createFormatters(requestedLocale) {
+  const locale = normalizeLocale(requestedLocale);
+
   function formatNumber(value, options = {}) {
     return getIntlFormatter(Intl.NumberFormat, locale, options).format(value);
   }
@@ -46,11 +49,12 @@ export function createFormatters(locale) {
    * Gregorian in every locale, to match the letter.
    */
   function formatDate(date, style = 'short') {
-    return getIntlFormatter(
-      Intl.DateTimeFormat,
-      `${locale}-u-ca-gregory`,
-      DATE_STYLES[style],
-    ).format(moment(date).toDate());
+    // A cached formatter keeps the time zone of its construction, which would
+    // shift a due date after travel. It formats the local time as UTC instead.
+    return getIntlFormatter(Intl.DateTimeFormat, `${locale}-u-ca-gregory`, {
+      ...DATE_STYLES[style],
+      timeZone: 'UTC',
+    }).format(moment(date).utc(true).toDate());
   }
 
   return {formatAmount, formatDate, formatNumber};

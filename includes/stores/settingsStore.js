@@ -21,12 +21,15 @@ export function createSettingsStore(storage, writeValue) {
   return createStore(set => ({
     ...DEFAULT_SETTINGS,
     loadStatus: 'loading',
+    /** Suppresses the prompt to restart in the other layout direction. Not stored. */
+    isRestartPostponed: false,
 
     async loadSettings() {
       try {
         set({...(await readSettings(storage)), loadStatus: 'loaded'});
       } catch {
-        set({loadStatus: 'failed'});
+        // The stored language is unknown, so the layout direction may be correct.
+        set({loadStatus: 'failed', isRestartPostponed: true});
       }
     },
 
@@ -34,6 +37,21 @@ export function createSettingsStore(storage, writeValue) {
     saveSetting(name, value) {
       set({[name]: value});
       return writeValue(getSettingKey(name), JSON.stringify(value));
+    },
+
+    /** Restores the defaults, consent included. Resolves whether storage took every write. */
+    async resetSettings() {
+      set(DEFAULT_SETTINGS);
+      const writeResults = await Promise.all(
+        Object.keys(DEFAULT_SETTINGS).map(name =>
+          writeValue(getSettingKey(name), null),
+        ),
+      );
+      return writeResults.every(Boolean);
+    },
+
+    setRestartPostponed(isRestartPostponed) {
+      set({isRestartPostponed});
     },
   }));
 }

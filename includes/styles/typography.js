@@ -40,6 +40,7 @@ const VARIANTS = {
   body: {font: 'regular', fontSize: 16, lineHeight: 24},
   bodyStrong: {font: 'semiBold', fontSize: 16, lineHeight: 24},
   label: {font: 'semiBold', fontSize: 14, lineHeight: 20},
+  detail: {font: 'regular', fontSize: 14, lineHeight: 20},
   caption: {font: 'regular', fontSize: 13, lineHeight: 18},
   captionStrong: {font: 'semiBold', fontSize: 13, lineHeight: 18},
   iconLabel: {font: 'semiBold', fontSize: 12, lineHeight: 16},
