@@ -30,6 +30,7 @@ export default function AppText({
   variant = 'body',
   color = 'text',
   language,
+  selectable,
   style,
   children,
   ...textProps
@@ -39,12 +40,15 @@ export default function AppText({
   const interfaceLanguage = useLanguage();
   const textLanguage = language ?? interfaceLanguage;
   const direction = getTextDirection(textLanguage);
+  const content = isNested ? children : insertBidiControls(children, direction);
 
   return (
     <IsNestedContext value={true}>
       <Text
         accessibilityLanguage={textLanguage}
         maxFontSizeMultiplier={2}
+        // The system's Copy would include the inserted control characters.
+        selectable={selectable && content === children}
         style={[
           getTextStyle(variant, textLanguage),
           {color: colors[color] ?? color},
@@ -52,7 +56,7 @@ export default function AppText({
           style,
         ]}
         {...textProps}>
-        {isNested ? children : insertBidiControls(children, direction)}
+        {content}
       </Text>
     </IsNestedContext>
   );

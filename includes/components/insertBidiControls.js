@@ -53,10 +53,10 @@ export function insertBidiControls(children, direction) {
     if (getPlainText(node) === '') {
       return node;
     }
-    return Children.toArray([
+    return [
       takeControls(),
-      cloneElement(node, null, mapNode(node.props.children)),
-    ]);
+      cloneElement(node, {key: textIndex}, mapNode(node.props.children)),
+    ];
   }
 
   const mappedChildren = mapNode(children);
