@@ -15,13 +15,14 @@ export default function ListCard({title, items, isNumbered = false}) {
   const {formatNumber} = useFormatters(analysis.language);
   const {color, tint} = useTone(analysis.category);
   const direction = getTextDirection(analysis.language);
+  const visibleItems = items.filter(item => item.trim() !== '');
 
-  if (items.length === 0) {
+  if (visibleItems.length === 0) {
     return null;
   }
   return (
     <Card title={title}>
-      {items.map((item, index) => (
+      {visibleItems.map((item, index) => (
         <View key={index} style={[styles.item, {direction}]}>
           {isNumbered ? (
             <View style={[styles.number, {backgroundColor: tint}]}>
