@@ -38,9 +38,14 @@ export function useReminderForm(deadlines, onSaved) {
 
   async function saveDrafts() {
     setStatus('saving');
+    // An earlier attempt from this sheet may have changed the stored deadlines.
+    const currentDrafts = drafts.map(draft => ({
+      ...draft,
+      deadline: deadlines.find(({id}) => id === draft.deadline.id),
+    }));
     const newStatus = await saveReminders(
       context,
-      buildReminderUpdates(drafts, leadDays),
+      buildReminderUpdates(currentDrafts, leadDays),
     ).catch(() => 'scheduleFailed');
     setStatus(newStatus);
     switch (newStatus) {

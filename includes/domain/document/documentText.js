@@ -1,3 +1,5 @@
+import {isVerified, UNVERIFIED} from '../verification';
+
 // Wording derived from `buildDocumentFacts`, shared by Result and its text outputs.
 
 /** With a warning, the app reports a demand and does not tell the user to pay it. */
@@ -35,12 +37,15 @@ export function describePaymentDetails({payment}, translate) {
   const details = [];
   // Beside a direct debit or a paid invoice, an IBAN invites a second payment.
   if (iban && (isTransferDue || method === 'not_stated')) {
+    // "Found on the page" beside an invalid IBAN would read as approval.
+    const isMarkMisleading = !iban.isValid && isVerified(iban.verification);
     details.push({
       ...iban,
       type: 'iban',
       label: translate('payment.iban'),
       text: iban.formatted,
       error: iban.isValid ? null : translate('payment.invalidIban'),
+      verification: isMarkMisleading ? UNVERIFIED : iban.verification,
     });
   }
   if (reference) {

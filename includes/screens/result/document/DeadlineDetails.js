@@ -12,8 +12,11 @@ import DeadlineRule from './DeadlineRule';
 import ReceiptDateButton from './ReceiptDateButton';
 import TextButton from './TextButton';
 
-/** What follows a DeadlineFigure: its calculation, cautions, reminder and actions. */
-export default function DeadlineDetails({deadline, now}) {
+/**
+ * What follows a DeadlineFigure: its calculation, cautions, reminder and actions.
+ * With a `mainAction` element, the other actions are centered below it.
+ */
+export default function DeadlineDetails({deadline, now, mainAction}) {
   const {t} = useTranslation();
   const formatters = useFormatters();
   const {analysis} = useResult();
@@ -41,7 +44,8 @@ export default function DeadlineDetails({deadline, now}) {
           label={reminder}
         />
       )}
-      <View style={styles.actions}>
+      {mainAction}
+      <View style={[styles.actions, mainAction && styles.centered]}>
         {deadline.canEnterReceiptDate && !isDone && (
           <ReceiptDateButton
             deadline={deadline}
@@ -50,7 +54,7 @@ export default function DeadlineDetails({deadline, now}) {
           />
         )}
         <TextButton
-          icon={isDone ? 'refresh-outline' : 'checkmark-done-outline'}
+          icon={isDone ? 'refresh-outline' : 'checkbox-outline'}
           label={isDone ? t('deadline.reopen') : t('deadline.markDone')}
           aria-label={
             isDone
@@ -67,4 +71,5 @@ export default function DeadlineDetails({deadline, now}) {
 const styles = StyleSheet.create({
   // The touch targets are taller than their text and supply the spacing.
   actions: {marginVertical: -SPACING.sm},
+  centered: {alignSelf: 'center', maxWidth: '100%'},
 });

@@ -43,27 +43,31 @@ export default function KeyFactsCard({facts, now}) {
   if (!hasPayment && deadlines.length === 0) {
     return null;
   }
+  const reminderButton = <ReminderButton deadlines={deadlines} now={now} />;
+  if (isSinglePayment(facts)) {
+    return (
+      <Card>
+        <FigurePair facts={facts} now={now} />
+        <DeadlineDetails
+          deadline={facts.primaryDeadline}
+          now={now}
+          mainAction={reminderButton}
+        />
+      </Card>
+    );
+  }
   return (
     <Card>
-      {isSinglePayment(facts) ? (
-        <>
-          <FigurePair facts={facts} now={now} />
-          <DeadlineDetails deadline={facts.primaryDeadline} now={now} />
-        </>
-      ) : (
-        <>
-          {facts.amount && <AmountFigure facts={facts} hasLabel />}
-          {instruction && <Notice message={instruction} />}
-          {deadlines.map((deadline, index) => (
-            <Fragment key={deadline.id}>
-              {(hasPayment || index > 0) && <Divider bold />}
-              <DeadlineFigure deadline={deadline} now={now} hasLabel />
-              <DeadlineDetails deadline={deadline} now={now} />
-            </Fragment>
-          ))}
-        </>
-      )}
-      <ReminderButton deadlines={deadlines} now={now} />
+      {facts.amount && <AmountFigure facts={facts} hasLabel />}
+      {instruction && <Notice message={instruction} />}
+      {deadlines.map((deadline, index) => (
+        <Fragment key={deadline.id}>
+          {(hasPayment || index > 0) && <Divider bold />}
+          <DeadlineFigure deadline={deadline} now={now} hasLabel />
+          <DeadlineDetails deadline={deadline} now={now} />
+        </Fragment>
+      ))}
+      {reminderButton}
     </Card>
   );
 }
