@@ -5,14 +5,14 @@ import {swipeRow} from '../support/swipeRow';
 import {test} from './fixtures';
 
 const AGE_IN_DAYS_BY_SAMPLE = {
-  paymentReminder: 0,
+  'payment-reminder': 0,
   parcel: 0,
   medicine: 1,
   landmark: 2,
   nature: 2,
   refund: 2,
-  suspiciousDemand: 3,
-  directDebit: 3,
+  'suspicious-demand': 3,
+  'direct-debit': 3,
   notice: 4,
   quiz: 5,
   invoice: 40,

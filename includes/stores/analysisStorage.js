@@ -1,9 +1,11 @@
 import {isValidRecord} from '../domain/history/recordSchema';
+import {compareNewestFirst} from '../domain/history/sortOrder';
 import {forEachInChunks} from './forEachInChunks';
 import {parseJson} from './parseJson';
 
 const KEY_PREFIX = 'analysis/';
 const READ_BATCH_SIZE = 200;
+const FIRST_PAGE_SIZE = 50;
 
 /** The write queue's key pattern for every record, readable or not. */
 export const ANALYSIS_KEY_PATTERN = `${KEY_PREFIX}*`;
@@ -30,31 +32,20 @@ async function readEntries(storage, keys) {
   }
 }
 
-function parseRecord(analysisId, value) {
-  const record = parseJson(value);
-  const isReadable =
-    record?.id === analysisId &&
-    isValidRecord(record, parseJson(record.bodyJson));
-  return isReadable ? record : null;
-}
-
-/**
- * Reads every record, in chunks. An unreadable one is reported by id and left in
- * storage. Rejects when storage as a whole cannot be read.
- */
-export async function readAnalyses(storage) {
+/** Resolves the records that can be sorted, unvalidated, and the ids of the others. */
+async function readRecords(storage) {
   const keys = (await storage.getAllKeys()).filter(key =>
     key.startsWith(KEY_PREFIX),
   );
-  const analyses = [];
+  const records = [];
   const unreadableIds = [];
 
-  function collectEntry([key, value]) {
+  function parseEntry([key, value]) {
     const analysisId = key.slice(KEY_PREFIX.length);
-    const record = parseRecord(analysisId, value);
+    const record = parseJson(value);
     const isRemoved = value === null;
-    if (record) {
-      analyses.push(record);
+    if (record?.id === analysisId && typeof record.createdAt === 'string') {
+      records.push(record);
     } else if (!isRemoved) {
       unreadableIds.push(analysisId);
     }
@@ -62,7 +53,32 @@ export async function readAnalyses(storage) {
 
   for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
     const batchKeys = keys.slice(index, index + READ_BATCH_SIZE);
-    await forEachInChunks(await readEntries(storage, batchKeys), collectEntry);
+    await forEachInChunks(await readEntries(storage, batchKeys), parseEntry);
   }
+  return {records, unreadableIds};
+}
+
+/**
+ * Reads every record, in chunks, newest first. An unreadable one is reported by
+ * id and left in storage. Rejects when storage as a whole cannot be read.
+ * Validation is the slowest step, so `onFirstPage` receives the newest records of
+ * a long history before the others are validated.
+ */
+export async function readAnalyses(storage, {onFirstPage} = {}) {
+  const {records, unreadableIds} = await readRecords(storage);
+  const analyses = [];
+
+  function validateRecord(record) {
+    if (!isValidRecord(record, parseJson(record.bodyJson))) {
+      unreadableIds.push(record.id);
+      return;
+    }
+    analyses.push(record);
+    if (analyses.length === FIRST_PAGE_SIZE) {
+      onFirstPage?.(analyses.slice());
+    }
+  }
+
+  await forEachInChunks(records.sort(compareNewestFirst), validateRecord);
   return {analyses, unreadableIds};
 }

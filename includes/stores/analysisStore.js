@@ -1,20 +1,13 @@
 import {createStore} from 'zustand';
 import {findPartitionIndex} from '../domain/history/binarySearch';
 import {createSearchIndex} from '../domain/history/searchIndex';
+import {compareNewestFirst} from '../domain/history/sortOrder';
 import {
   ANALYSIS_KEY_PATTERN,
   getAnalysisKey,
   readAnalyses,
 } from './analysisStorage';
 import {forEachInChunks} from './forEachInChunks';
-
-/** The id breaks ties, so that the order is the same after a restart. */
-function compareNewestFirst(first, second) {
-  if (first.createdAt !== second.createdAt) {
-    return first.createdAt > second.createdAt ? -1 : 1;
-  }
-  return first.id < second.id ? -1 : 1;
-}
 
 export function createAnalysisStore(storage, writeValue) {
   const searchIndex = createSearchIndex();
@@ -41,12 +34,18 @@ export function createAnalysisStore(storage, writeValue) {
       return analyses;
     }
 
-    function mergeStoredAnalyses(stored) {
-      const additions = stored.analyses.filter(({id}) => !isSuperseded(id));
+    function mergeStoredAnalyses(storedAnalyses) {
+      const additions = storedAnalyses.filter(({id}) => !isSuperseded(id));
       additions.forEach(analysis => analysisById.set(analysis.id, analysis));
       set({
         analyses: get().analyses.concat(additions).sort(compareNewestFirst),
-        unreadableIds: stored.unreadableIds.filter(id => !isSuperseded(id)),
+      });
+    }
+
+    function completeLoad({analyses, unreadableIds}) {
+      mergeStoredAnalyses(analyses);
+      set({
+        unreadableIds: unreadableIds.filter(id => !isSuperseded(id)),
         loadStatus: 'loaded',
       });
     }
@@ -56,7 +55,7 @@ export function createAnalysisStore(storage, writeValue) {
     }
 
     return {
-      /** Newest first. Records are immutable: save a changed copy. */
+      /** Newest first; incomplete until loaded. Records are immutable: save a changed copy. */
       analyses: [],
       unreadableIds: [],
       /** `loading`, `loaded` or `failed`. */
@@ -67,8 +66,10 @@ export function createAnalysisStore(storage, writeValue) {
       loadAnalyses() {
         if (!pendingLoad) {
           set({loadStatus: 'loading'});
-          pendingLoad = readAnalyses(storage)
-            .then(mergeStoredAnalyses, reportLoadFailure)
+          pendingLoad = readAnalyses(storage, {
+            onFirstPage: mergeStoredAnalyses,
+          })
+            .then(completeLoad, reportLoadFailure)
             .finally(() => {
               pendingLoad = null;
             });

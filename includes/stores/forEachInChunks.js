@@ -1,3 +1,5 @@
+/* global performance */
+
 // A timer fires once per frame in React Native; the rest of the frame is for input.
 const CHUNK_DURATION_MS = 10;
 

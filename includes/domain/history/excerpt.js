@@ -3,7 +3,7 @@ import {findSourceIndex} from './highlights';
 import {normalizeSearchText} from './searchText';
 
 const LEADING_LENGTH = 24;
-const TRAILING_LENGTH = 56;
+const TRAILING_LENGTH = 40;
 
 /** Cuts at whitespace where there is any, so that no amount loses a digit. */
 function cutAround(text, matchStart, matchEnd) {

@@ -3,7 +3,6 @@ import {getDeadlineState} from '../deadlines/deadlineState';
 import {describeTimeLeft} from '../deadlines/deadlineText';
 import {selectPrimaryDeadline} from '../document/deadlineFacts';
 import {buildDocumentFacts} from '../document/documentFacts';
-import {getTextDirection} from '../languages';
 import {buildMedicineFacts} from '../medicine/medicineFacts';
 import {buildParcelFacts} from '../parcel/parcelFacts';
 
@@ -13,17 +12,16 @@ const IDENTIFIED_CATEGORIES = ['landmark', 'nature', 'quiz'];
 const LATIN_SCRIPT_LANGUAGE = 'en';
 
 function describeDocument(docType, {amount, payment}, options) {
-  const {translate, formatAmount, language} = options;
+  const {translate, formatAmount} = options;
   const documentType = translate(`documentType.${docType}`);
   if (!amount) {
     return documentType;
   }
-  const amountText = formatAmount({...amount, value: Math.abs(amount.value)});
-  const isRtl = getTextDirection(language) === 'rtl';
   return translate('history.row.amount', {
     context: payment.method,
     documentType,
-    amount: isRtl ? `\u2068${amountText}\u2069` : amountText,
+    // A refund is negative, and its wording says so in place of the sign.
+    amount: formatAmount({...amount, value: Math.abs(amount.value)}),
   });
 }
 

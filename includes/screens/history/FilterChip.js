@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: 13,
+    paddingHorizontal: 11,
     borderWidth: 1,
     borderRadius: RADIUS.sheet,
   },

@@ -6,14 +6,14 @@ import ScreenHeader from '../../components/ScreenHeader';
 import SearchField from '../../components/SearchField';
 import {EMPTY_FILTERS} from '../../domain/history/filters';
 import {getMonth} from '../../domain/history/months';
+import {useCurrentTime} from '../../hooks/useCurrentTime';
 import HistoryList from './HistoryList';
 import MonthStatistics from './MonthStatistics';
 import {useIsKeyboardOpen} from './useIsKeyboardOpen';
-import {useToday} from './useToday';
 
 export default function HistoryScreen() {
   const {t} = useTranslation();
-  const now = useToday();
+  const now = useCurrentTime();
   const isKeyboardOpen = useIsKeyboardOpen();
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const [analysisToDelete, setAnalysisToDelete] = useState(null);

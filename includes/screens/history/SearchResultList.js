@@ -1,5 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
-import {useEffect, useRef} from 'react';
+import {useEffect, useLayoutEffect, useRef} from 'react';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACING} from '../../styles/theme';
 
@@ -7,6 +8,19 @@ const getItemId = item => item.id;
 
 // By default FlashList scrolls to follow a row that a search has moved.
 const SCROLL_ANCHORING = {disabled: true};
+
+/**
+ * Passes layout events to the cell's current handler. One from before a search
+ * shortened the list holds an index for which FlashList throws.
+ */
+function ListCell({onLayout, ...viewProps}) {
+  const onLayoutRef = useRef(onLayout);
+  useLayoutEffect(() => {
+    onLayoutRef.current = onLayout;
+  }, [onLayout]);
+
+  return <View {...viewProps} onLayout={event => onLayoutRef.current(event)} />;
+}
 
 /** The list below a search field. It returns to the top when `criteria` changes. */
 export default function SearchResultList({criteria, ...listProps}) {
@@ -20,6 +34,7 @@ export default function SearchResultList({criteria, ...listProps}) {
   return (
     <FlashList
       ref={listRef}
+      CellRendererComponent={ListCell}
       keyExtractor={getItemId}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       automaticallyAdjustKeyboardInsets

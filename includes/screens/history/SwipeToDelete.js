@@ -1,6 +1,6 @@
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {I18nManager, StyleSheet} from 'react-native';
+import {I18nManager, StyleSheet, View} from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
@@ -25,19 +25,25 @@ export default function SwipeToDelete({
     return isOpen ? () => swipeable.close() : undefined;
   }, [isOpen]);
 
+  // The library measures the slot when a swipe starts, before `isOpen` is true.
   function renderAction() {
     return (
-      <Touchable
-        aria-label={t('common.delete')}
-        aria-hidden={!isOpen}
-        tabIndex={isOpen ? 0 : -1}
-        onPress={onDelete}
-        style={[styles.action, {backgroundColor: colors.danger}]}>
-        <Icon name="trash-outline" color="onPrimary" />
-        <AppText variant="captionStrong" color="onPrimary">
-          {t('common.delete')}
-        </AppText>
-      </Touchable>
+      <View style={styles.slot}>
+        {isOpen && (
+          <Touchable
+            aria-label={t('common.delete')}
+            onPress={onDelete}
+            style={[styles.action, {backgroundColor: colors.danger}]}>
+            <Icon name="trash-outline" color="onPrimary" />
+            <AppText
+              variant="captionStrong"
+              color="onPrimary"
+              maxFontSizeMultiplier={1.2}>
+              {t('common.delete')}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     );
   }
 
@@ -59,13 +65,13 @@ export default function SwipeToDelete({
 
 const styles = StyleSheet.create({
   container: {overflow: 'visible'},
+  slot: {width: 100},
   action: {
-    minWidth: 88,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     marginStart: SPACING.sm,
-    paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.card,
   },
 });

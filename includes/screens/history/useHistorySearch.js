@@ -1,3 +1,4 @@
+import moment from 'moment';
 import {useDeferredValue, useMemo} from 'react';
 import {buildAnalysisPredicate} from '../../domain/history/filters';
 import {parseQuery} from '../../domain/history/searchText';
@@ -12,9 +13,15 @@ export function useHistorySearch(filters, now) {
   const deferredFilters = useDeferredValue(filters);
   const {query} = deferredFilters;
   const queryWords = useMemo(() => parseQuery(query), [query]);
+  // A deadline is open for whole days, so the search need not restart each minute.
+  const dayStartTime = moment(now).startOf('day').valueOf();
   const predicate = useMemo(
-    () => buildAnalysisPredicate(deferredFilters, {searchIndex, now}),
-    [deferredFilters, searchIndex, now],
+    () =>
+      buildAnalysisPredicate(deferredFilters, {
+        searchIndex,
+        now: new Date(dayStartTime),
+      }),
+    [deferredFilters, searchIndex, dayStartTime],
   );
 
   return {
