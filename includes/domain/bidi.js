@@ -11,12 +11,12 @@ const SINGLE_NUMBER = /^\p{N}+(?:[.,:٫٬]\p{N}+)*$/u;
 
 const SPACE = '[ \\u00A0\\u202F]';
 const LTR_LETTER = `(?!${RTL_BLOCKS})[\\p{L}\\p{M}]`;
-const RUN_CHARACTER = `(?:${LTR_LETTER}|[\\p{N}\\p{Sc}%§#°])`;
+const RUN_CHARACTER = `(?:${LTR_LETTER}|[\\p{N}\\p{Sc}%§#°*])`;
 // Parentheses join a run only as a pair, as in `+49 (0)30`.
 const RUN_UNIT = `(?:${RUN_CHARACTER}|\\(${RUN_CHARACTER}+\\))`;
 const RUN_SIGN = '(?<![\\p{L}\\p{N}])[-−]|\\+';
 const RUN_SEPARATOR = [
-  "[-‐‑–/.,:_@&'’+×=?٫٬]{1,3}",
+  "[-‐‑–−/\\\\|.,:;_@&'’+×=?!~^·٫٬]{1,3}",
   `${SPACE}+(?:[-/&+×=]${SPACE})?`,
   // Punctuation and a space continue `Nr. 12`, but separate the numbers `12, 14`.
   `(?<=${LTR_LETTER})[.,:;]${SPACE}`,

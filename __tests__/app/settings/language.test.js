@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {createI18n} from '../../../includes/locales';
 import {
   advanceTime,
@@ -14,6 +14,7 @@ const translateArabic = createI18n('ar').t;
 const ARABIC_RESTART = translateArabic('layoutRestart.confirm');
 const ARABIC_POSTPONE = translateArabic('layoutRestart.postpone');
 const PROMPT_DELAY_MS = 500;
+const JPEG_HEADER_BASE64 = '/9j/4AAQSkZJRgAB';
 
 async function chooseLanguage(nativeName) {
   await pressButton('Language: System (English)');
@@ -137,6 +138,16 @@ describe('layout restart', () => {
     await pressButton(ARABIC_RESTART);
 
     expect(device.getState().restartDirection).toBeNull();
+  });
+
+  it('hides the prompt when a shared file opens Analyzing', async () => {
+    const {services} = await openSettings();
+    await chooseLanguage('العربية');
+    expect(await queryRestartPrompt()).toBeOnTheScreen();
+
+    await act(async () => services.shareReceiver.shareFile(JPEG_HEADER_BASE64));
+
+    expect(await queryRestartPrompt()).toBeNull();
   });
 
   it('stores an unsaved record before it restarts', async () => {

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import OptionRow from '../../components/OptionRow';
+import RestartSheet from '../../components/RestartSheet';
 import RowGroup from '../../components/RowGroup';
 import {
   NATIVE_LANGUAGE_NAMES,
@@ -13,7 +14,6 @@ import {useLanguage} from '../../hooks/useLanguage';
 import {useServices} from '../../hooks/useServices';
 import {useSettingsStore, useStores} from '../../hooks/useStores';
 import {SPACING} from '../../styles/theme';
-import RestartSheet from './RestartSheet';
 import SettingsPage from './SettingsPage';
 
 export default function LanguageScreen() {

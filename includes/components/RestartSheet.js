@@ -1,10 +1,10 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Sheet from '../../components/Sheet';
-import {useLayoutRestart} from '../../hooks/useLayoutRestart';
-import {useSettingsStore} from '../../hooks/useStores';
+import AppText from './AppText';
+import Button from './Button';
+import Sheet from './Sheet';
+import {useLayoutRestart} from '../hooks/useLayoutRestart';
+import {useSettingsStore} from '../hooks/useStores';
 
 // iOS cannot present a modal while another one is still closing.
 const OPEN_DELAY_MS = 500;
