@@ -9,7 +9,7 @@ import {saveDeadlineChanges} from './saveDeadlineChanges';
 
 // Android holds 50 pending notifications and iOS 64.
 const MAX_PENDING_COUNT = 50;
-// Each write sorts the history. Screens derive the state, so the rest can wait.
+// Each write copies the history. Screens derive the state, so the rest can wait.
 const MAX_EXPIRY_WRITE_COUNT = 20;
 
 function listDeadlines(analysisStore) {

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildSampleAnalysis} from '../../../dev/sampleAnalyses';
-import {renderApp, setAppState} from '../../support/renderApp';
+import {advanceTime, renderApp, setAppState} from '../../support/renderApp';
 import {
   listNotificationTimes,
   openPaymentReminder,
@@ -190,4 +190,21 @@ it('warns when permission is revoked after scheduling', async () => {
   await setAppState('active');
 
   expect(screen.getByText(/You will not see this reminder/)).toBeOnTheScreen();
+});
+
+it('keeps a reminder that is being saved during a foreground event', async () => {
+  const {device, services} = await openPaymentReminder();
+  const {scheduleNotification} = services.notifications;
+  jest
+    .spyOn(services.notifications, 'scheduleNotification')
+    .mockImplementationOnce(async notification => {
+      await scheduleNotification(notification);
+      await new Promise(resolve => setTimeout(resolve, 3000));
+    });
+  await saveReminder();
+
+  await setAppState('active');
+  await advanceTime(3000);
+
+  expect(listNotificationTimes(device)).toEqual([REGULAR_TIME]);
 });

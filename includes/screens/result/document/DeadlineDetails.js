@@ -54,7 +54,7 @@ export default function DeadlineDetails({deadline, now, mainAction}) {
           />
         )}
         <TextButton
-          icon={isDone ? 'refresh-outline' : 'checkbox-outline'}
+          icon={isDone ? 'refresh-outline' : 'checkmark-outline'}
           label={isDone ? t('deadline.reopen') : t('deadline.markDone')}
           aria-label={
             isDone

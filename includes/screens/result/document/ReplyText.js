@@ -15,11 +15,15 @@ export default function ReplyText({text, language}) {
 
   return (
     <AppText selectable language={language}>
-      {text.split(PLACEHOLDER).map((part, index) => (
-        <Text key={index} style={index % 2 === 1 && placeholderStyle}>
-          {part}
-        </Text>
-      ))}
+      {text.split(PLACEHOLDER).map((part, index) =>
+        index % 2 === 0 ? (
+          part
+        ) : (
+          <Text key={index} style={placeholderStyle}>
+            {part}
+          </Text>
+        ),
+      )}
     </AppText>
   );
 }
