@@ -1,10 +1,10 @@
 import {spawn} from 'node:child_process';
-import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {readModelConfig} from '../server/config';
 import {createModel} from '../server/model';
+import {loadEnvironment} from './loadEnvironment';
 import {startDevServer} from './server/devServer';
 
 const DEFAULT_PORT = 3000;
@@ -34,13 +34,11 @@ function getLanAddress() {
 
 async function startDevelopment() {
   const {values: options} = parseArgs({options: {lan: {type: 'boolean'}}});
-  if (fs.existsSync('.env')) {
-    process.loadEnvFile();
-  }
+  const env = loadEnvironment();
   const host = options.lan ? '0.0.0.0' : '127.0.0.1';
-  const port = Number(process.env.PORT || DEFAULT_PORT);
-  const model = process.env.MODEL_API_KEY
-    ? createModel(readModelConfig(process.env))
+  const port = Number(env.PORT || DEFAULT_PORT);
+  const model = env.MODEL_API_KEY
+    ? createModel(readModelConfig(env))
     : undefined;
 
   startPhoneBundler(host);
