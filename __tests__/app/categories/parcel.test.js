@@ -68,7 +68,7 @@ it('advises a new photo for an unusable number', async () => {
 it('shows one note instead of the mark without recognized text', async () => {
   await openResult('parcel', {text: ''});
 
-  expect(screen.getByText(/nothing here was checked/)).toBeOnTheScreen();
+  expect(screen.getByText(/could not read the label/)).toBeOnTheScreen();
   expect(screen.queryByText('Please compare with the label')).toBeNull();
 });
 

@@ -1,20 +1,8 @@
-import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import Icon from '../../components/Icon';
-import {getTextDirection} from '../../domain/languages';
-import {useFormatters} from '../../hooks/useFormatters';
-import {useTone} from '../../hooks/useTheme';
-import {RADIUS, SPACING} from '../../styles/theme';
-import ResultText from './ResultText';
-import {useResult} from './useResult';
+import ItemList from './categories/ItemList';
 
-/** A bulleted or numbered list of strings from the reply. Renders nothing when empty. */
+/** A titled list of strings from the reply. Renders nothing when all are blank. */
 export default function ListCard({title, items, isNumbered = false}) {
-  const {analysis} = useResult();
-  const {formatNumber} = useFormatters(analysis.language);
-  const {color, tint} = useTone(analysis.category);
-  const direction = getTextDirection(analysis.language);
   const visibleItems = items.filter(item => item.trim() !== '');
 
   if (visibleItems.length === 0) {
@@ -22,36 +10,7 @@ export default function ListCard({title, items, isNumbered = false}) {
   }
   return (
     <Card title={title}>
-      {visibleItems.map((item, index) => (
-        <View key={index} style={[styles.item, {direction}]}>
-          {isNumbered ? (
-            <View style={[styles.number, {backgroundColor: tint}]}>
-              <AppText
-                variant="captionStrong"
-                color={color}
-                language={analysis.language}>
-                {formatNumber(index + 1)}
-              </AppText>
-            </View>
-          ) : (
-            <Icon name="ellipse" size={8} color={color} style={styles.bullet} />
-          )}
-          <ResultText style={styles.text}>{item}</ResultText>
-        </View>
-      ))}
+      <ItemList items={visibleItems} isNumbered={isNumbered} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  item: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md},
-  number: {
-    minWidth: 24,
-    minHeight: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-  },
-  bullet: {marginTop: SPACING.sm},
-  text: {flex: 1},
-});

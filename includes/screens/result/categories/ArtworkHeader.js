@@ -4,7 +4,7 @@ import {SPACING} from '../../../styles/theme';
 import {useResult} from '../useResult';
 
 // Below this window width, divided by the font scale, words would break beside the artwork.
-const MIN_ROW_LAYOUT_WIDTH = 340;
+const MIN_ROW_LAYOUT_WIDTH = 300;
 
 /** The tinted top of a card: `children` beside `artwork`, or below it when space is short. */
 export default function ArtworkHeader({artwork, children}) {

@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.button,
   },
-  label: {flexShrink: 1},
+  label: {flexShrink: 1, minWidth: 0},
 });

@@ -6,7 +6,7 @@ import StatusLabel from '../../../../components/StatusLabel';
 import {SPACING} from '../../../../styles/theme';
 import ResultText from '../../ResultText';
 import Field from '../Field';
-import TagList from '../TagList';
+import ItemList from '../ItemList';
 
 /** An empty field stays visible, so that it is not read as "no side effects". */
 export default function EffectsCard({facts: {use, sideEffects}}) {
@@ -20,7 +20,7 @@ export default function EffectsCard({facts: {use, sideEffects}}) {
       </Field>
       <Field label={t('medicine.sideEffects')} style={styles.sideEffects}>
         {sideEffects.length > 0 ? (
-          <TagList items={sideEffects} />
+          <ItemList items={sideEffects} />
         ) : (
           fallbackText
         )}
@@ -37,6 +37,6 @@ export default function EffectsCard({facts: {use, sideEffects}}) {
 }
 
 const styles = StyleSheet.create({
-  sideEffects: {gap: SPACING.sm},
+  sideEffects: {gap: SPACING.xs},
   note: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
 });

@@ -6,8 +6,28 @@ import VerifiedValue from '../../../../components/VerifiedValue';
 import {useTone} from '../../../../hooks/useTheme';
 import {SPACING} from '../../../../styles/theme';
 import ResultText from '../../ResultText';
+import ArtworkHeader from '../ArtworkHeader';
 import Field from '../Field';
 import PrintedText from '../PrintedText';
+import PillArtwork from './PillArtwork';
+
+function ProductHeader({productName: {value, verification}}) {
+  const {t} = useTranslation();
+  const {color} = useTone('medicine');
+
+  return (
+    <ArtworkHeader artwork={<PillArtwork />}>
+      <VerifiedValue verification={verification} medium="package">
+        <AppText variant="caption" color="muted">
+          {t('medicine.productName')}
+        </AppText>
+        <PrintedText variant="heading" color={color}>
+          {value}
+        </PrintedText>
+      </VerifiedValue>
+    </ArtworkHeader>
+  );
+}
 
 function Ingredient({ingredient: {name, strength, verification}}) {
   const {color} = useTone('medicine');
@@ -35,15 +55,7 @@ export default function PackageCard({facts: {productName, activeIngredients}}) {
 
   return (
     <RowGroup>
-      {productName && (
-        <Field label={t('medicine.productName')}>
-          <VerifiedValue
-            verification={productName.verification}
-            medium="package">
-            <PrintedText variant="bodyStrong">{productName.value}</PrintedText>
-          </VerifiedValue>
-        </Field>
-      )}
+      {productName && <ProductHeader productName={productName} />}
       <Field
         label={t(
           activeIngredients.length > 1
@@ -66,6 +78,6 @@ export default function PackageCard({facts: {productName, activeIngredients}}) {
 const styles = StyleSheet.create({
   ingredients: {gap: SPACING.md},
   ingredient: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
-  name: {flexShrink: 1},
+  name: {maxWidth: '100%'},
   strength: {alignSelf: 'center'},
 });

@@ -52,7 +52,7 @@ export default function ParcelBody() {
         />
       )}
       {!facts.isVerificationAvailable && (
-        <Notice tone="warning" message={t('verification.unavailable')} />
+        <Notice tone="warning" message={t('parcel.verificationUnavailable')} />
       )}
       {advice && <Notice message={advice} />}
     </>

@@ -80,6 +80,7 @@ export default function TrackingCard({
         </View>
         {trackingUrl ? (
           <Button
+            variant={numberFacts.alternative ? 'secondary' : 'primary'}
             icon="open-outline"
             label={trackLabel}
             accessibilityHint={t('links.hint')}

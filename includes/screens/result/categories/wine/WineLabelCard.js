@@ -20,14 +20,13 @@ const MAX_FIGURE_LENGTH = 10;
 
 function WineFact({fact: {label, value, note}}) {
   const {fontScale} = useWindowDimensions();
+  const isLong = value?.length > MAX_FIGURE_LENGTH;
+  const flexBasis = isLong ? '100%' : MIN_COLUMN_WIDTH * fontScale;
 
   return (
-    <Field
-      label={label}
-      style={[styles.fact, {flexBasis: MIN_COLUMN_WIDTH * fontScale}]}>
+    <Field label={label} style={[styles.fact, {flexBasis}]}>
       {value && (
-        <ResultText
-          variant={value.length > MAX_FIGURE_LENGTH ? 'bodyStrong' : 'figure'}>
+        <ResultText variant={isLong ? 'bodyStrong' : 'figure'}>
           {value}
         </ResultText>
       )}
