@@ -1,10 +1,19 @@
 import {AnalysisError} from '@klarvo/contract';
 
+function createCancellationError() {
+  return new AnalysisError('cancelled', 'signal was aborted');
+}
+
+export function assertNotAborted(signal) {
+  if (signal.aborted) {
+    throw createCancellationError();
+  }
+}
+
 /** Settles like `promise`, or rejects as soon as `signal` aborts. Native calls cannot be cancelled. */
 export function rejectOnAbort(promise, signal) {
   return new Promise((resolve, reject) => {
-    const handleAbort = () =>
-      reject(new AnalysisError('cancelled', 'signal was aborted'));
+    const handleAbort = () => reject(createCancellationError());
     if (signal.aborted) {
       handleAbort();
     }

@@ -1,29 +1,35 @@
 import {MAX_PAGE_TEXT_LENGTH} from '@klarvo/contract';
 import {runWithTimeout} from './cancellation';
-import {prepareImagePage} from './prepareImagePage';
+import {readSource} from './readSource';
 
 const PREPARATION_TIMEOUT_MS = 60000;
+
+function truncatePageTexts(pages) {
+  return {
+    pages: pages.map(page => ({
+      ...page,
+      text: page.text.slice(0, MAX_PAGE_TEXT_LENGTH),
+    })),
+    isTextTruncated: pages.some(({text}) => text.length > MAX_PAGE_TEXT_LENGTH),
+  };
+}
 
 /** Reads `source` into memory and deletes its temporary file, whatever the outcome. */
 export async function prepareInput(source, {services, language, signal}) {
   try {
-    const page = await runWithTimeout(
+    const content = await runWithTimeout(
       taskSignal =>
-        prepareImagePage(source.uri, {services, language, signal: taskSignal}),
+        readSource(source, {services, language, signal: taskSignal}),
       {
         signal,
         timeoutMs: PREPARATION_TIMEOUT_MS,
         timeoutCode: 'preparation_timeout',
       },
     );
-    return {
-      sourceType: source.sourceType,
-      pages: [{...page, text: page.text.slice(0, MAX_PAGE_TEXT_LENGTH)}],
-      pageCount: 1,
-      isTextTruncated: page.text.length > MAX_PAGE_TEXT_LENGTH,
-      pdfPath: null,
-    };
+    return {pdfPath: null, ...content, ...truncatePageTexts(content.pages)};
   } finally {
-    await services.fileSystem.deleteTemporaryFile(source.uri);
+    if (source.uri) {
+      await services.fileSystem.deleteTemporaryFile(source.uri);
+    }
   }
 }

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {showErrorMessage} from './flashMessages';
 import {useServices} from './useServices';
 
-/** Acquires an image and passes `{sourceType, uri}` to `onSource`. */
+/** Acquires a photo, a PDF or a pending scan and passes it to `onSource`. */
 export function useCapture({cameraRef, isScreenFocused, onSource}) {
   const {t} = useTranslation();
-  const {gallery} = useServices();
+  const {documentPicker, gallery} = useServices();
   // A ref, because the second tap of a double tap can precede the next render.
   const isBusyRef = useRef(false);
 
@@ -27,9 +27,17 @@ export function useCapture({cameraRef, isScreenFocused, onSource}) {
     }
   }
 
+  function analyzeScan(scan) {
+    if (isScreenFocused()) {
+      onSource({sourceType: 'scan', ...scan});
+    }
+  }
+
   return {
+    analyzeScan,
     takePhoto: () =>
       acquireSource('camera', () => cameraRef.current.capturePhoto()),
     pickImage: () => acquireSource('gallery', gallery.pickImage),
+    importPdf: () => acquireSource('pdf', documentPicker.pickPdf),
   };
 }

@@ -1,18 +1,29 @@
 import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
+import {showErrorMessage} from '../../hooks/flashMessages';
 import {useAnalysisRun} from '../../hooks/useAnalysisRun';
 import {useConsent} from '../../hooks/useConsent';
+import {useOwnRoute} from '../../hooks/useOwnRoute';
 import AnalysisFailure from './AnalysisFailure';
 import AnalysisProgress from './AnalysisProgress';
 import ConsentSheet from './ConsentSheet';
 
+const PHOTO_SOURCE_TYPES = ['camera', 'gallery'];
+
 // The source file is deleted as soon as the input is in memory.
 function getPreviewUri(source, input) {
-  return input ? `data:image/jpeg;base64,${input.pages[0].image}` : source.uri;
+  if (!input) {
+    return PHOTO_SOURCE_TYPES.includes(source.sourceType) ? source.uri : null;
+  }
+  const [{image}] = input.pages;
+  return image && `data:image/jpeg;base64,${image}`;
 }
 
 export default function AnalyzingScreen({navigation, route}) {
   const {source, category} = route.params;
+  const {t} = useTranslation();
+  const {closeRoute, replaceRoute} = useOwnRoute();
   const {isConsentPending, waitForConsent, grantConsent} = useConsent();
   const {input, step, errorCode, retryRun, cancelRun} = useAnalysisRun({
     source,
@@ -29,20 +40,22 @@ export default function AnalyzingScreen({navigation, route}) {
 
   function openResult(analysis) {
     AccessibilityInfo.announceForAccessibility(analysis.title);
-    navigation.replace('Result', {analysisId: analysis.id});
-  }
-
-  function closeScreen() {
-    navigation.goBack();
+    if (analysis.sourceType === 'pdf' && !analysis.pdfPath) {
+      showErrorMessage(t('pdfCard.notSaved'));
+    }
+    replaceRoute('Result', {analysisId: analysis.id});
   }
 
   if (errorCode) {
+    // A scan's PDF outlives a failed preparation; any other source file does not.
+    const isScan = source.sourceType === 'scan';
     return (
       <AnalysisFailure
         errorCode={errorCode}
-        canRetry={input !== null}
+        isScan={isScan}
+        canRetry={input !== null || isScan}
         onRetry={retryRun}
-        onClose={closeScreen}
+        onClose={closeRoute}
       />
     );
   }
@@ -51,12 +64,12 @@ export default function AnalyzingScreen({navigation, route}) {
       <AnalysisProgress
         step={step}
         previewUri={getPreviewUri(source, input)}
-        onCancel={closeScreen}
+        onCancel={closeRoute}
       />
       <ConsentSheet
         isOpen={isConsentPending}
         onAccept={grantConsent}
-        onDecline={closeScreen}
+        onDecline={closeRoute}
       />
     </>
   );

@@ -18,7 +18,11 @@ export default function CaptureAction({icon, label, isOn, ...touchableProps}) {
       <View style={[styles.circle, {backgroundColor}]}>
         <Icon name={icon} color={isOn ? 'gradientEnd' : 'onGradient'} />
       </View>
-      <AppText variant="iconLabel" color="onGradient" style={styles.label}>
+      <AppText
+        variant="iconLabel"
+        color="onGradient"
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}>
         {label}
       </AppText>
     </Touchable>

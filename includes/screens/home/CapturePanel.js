@@ -16,7 +16,7 @@ export default function CapturePanel({category, onCategoryChange, children}) {
     <View style={[styles.panel, {paddingBottom: insets.bottom + SPACING.sm}]}>
       <GradientBackground />
       <CategoryChips value={category} onChange={onCategoryChange} />
-      <View style={styles.actions}>{children}</View>
+      {children}
       <View style={styles.privacyNote}>
         <Icon name="lock-closed-outline" size={14} color="onGradientMuted" />
         <AppText
@@ -38,11 +38,6 @@ const styles = StyleSheet.create({
     borderTopStartRadius: RADIUS.sheet,
     borderTopEndRadius: RADIUS.sheet,
     overflow: 'hidden',
-  },
-  actions: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    paddingHorizontal: SPACING.xs,
   },
   privacyNote: {
     flexDirection: 'row',

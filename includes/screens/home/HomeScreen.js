@@ -1,27 +1,25 @@
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCameraSession} from '../../hooks/useCameraSession';
 import {useCapture} from '../../hooks/useCapture';
 import {useServices} from '../../hooks/useServices';
 import {useTheme} from '../../hooks/useTheme';
 import CameraErrorCard from './CameraErrorCard';
-import CaptureAction from './CaptureAction';
+import CaptureControls from './CaptureControls';
 import CapturePanel from './CapturePanel';
 import HomeToolbar from './HomeToolbar';
-import ShutterButton from './ShutterButton';
+import PendingScanList from './PendingScanList';
 import Viewfinder from './Viewfinder';
 
 const CAMERA_ERROR_STATUSES = ['denied', 'missing', 'failed'];
 
 export default function HomeScreen({navigation}) {
-  const {t} = useTranslation();
   const {colors} = useTheme();
   const {CameraView} = useServices();
   const [category, setCategory] = useState('auto');
   const cameraRef = useRef(null);
   const camera = useCameraSession();
-  const {takePhoto, pickImage} = useCapture({
+  const capture = useCapture({
     cameraRef,
     isScreenFocused: navigation.isFocused,
     onSource: source => navigation.push('Analyzing', {source, category}),
@@ -45,21 +43,13 @@ export default function HomeScreen({navigation}) {
             onRetry={camera.restartCamera}
           />
         )}
+        <PendingScanList onAnalyze={capture.analyzeScan} />
       </View>
       <CapturePanel category={category} onCategoryChange={setCategory}>
-        <CaptureAction
-          icon="images-outline"
-          label={t('home.gallery')}
-          onPress={pickImage}
-        />
-        <ShutterButton disabled={!camera.canCapture} onPress={takePhoto} />
-        <CaptureAction
-          icon="flashlight-outline"
-          label={t('home.torch')}
-          role="switch"
-          isOn={camera.isTorchOn}
-          disabled={!camera.canUseTorch}
-          onPress={camera.toggleTorch}
+        <CaptureControls
+          camera={camera}
+          capture={capture}
+          onScan={() => navigation.navigate('Scanner', {category})}
         />
       </CapturePanel>
     </View>
