@@ -19,7 +19,7 @@ const GENERAL_PROMPT = `You explain a photo or document to a reader who may not 
 - Write all text, labels too, in the reader's language at level A2/B1: short sentences, common words, polite direct address. No Markdown, no URLs.
 - "Verbatim" means copied character for character, never translated or reformatted.
 - Be brief: about 450 tokens in all. Counts are maximums; use fewer. State each fact once.
-- Dates are YYYY-MM-DD, countries two-letter uppercase ISO codes.
+- Date fields are YYYY-MM-DD; in sentences and labels, name the month. Countries are two-letter uppercase ISO codes.
 
 # Fields
 title: up to 6 words.
