@@ -14,14 +14,19 @@ function shouldShowPartial(shown, partial) {
 
 /**
  * Filters `items` without blocking input; a null `predicate` keeps them all.
- * Until `isComplete`, `matches` holds the first matches only.
+ * Until `isComplete`, `matches` holds the first matches only. `queryWords` is
+ * returned with its own matches, so that rows render once per query.
  */
-export function useChunkedFilter(items, predicate) {
-  const [result, setResult] = useState({matches: items, predicate: null});
+export function useChunkedFilter(items, predicate, queryWords) {
+  const [result, setResult] = useState({
+    matches: items,
+    predicate: null,
+    queryWords,
+  });
 
   useLayoutEffect(() => {
     if (!predicate) {
-      setResult({matches: items, predicate});
+      setResult({matches: items, predicate, queryWords});
       return undefined;
     }
     const controller = new AbortController();
@@ -34,7 +39,7 @@ export function useChunkedFilter(items, predicate) {
     }
 
     function showPartialResult() {
-      const partial = {matches: matches.slice(), predicate};
+      const partial = {matches: matches.slice(), predicate, queryWords};
       setResult(shown => (shouldShowPartial(shown, partial) ? partial : shown));
     }
 
@@ -43,17 +48,18 @@ export function useChunkedFilter(items, predicate) {
       onYield: showPartialResult,
     }).then(() => {
       if (!controller.signal.aborted) {
-        setResult({matches, predicate, filteredItems: items});
+        setResult({matches, predicate, queryWords, filteredItems: items});
       }
     });
     return () => controller.abort();
-  }, [items, predicate]);
+  }, [items, predicate, queryWords]);
 
   if (!predicate) {
-    return {matches: items, isComplete: true};
+    return {matches: items, queryWords, isComplete: true};
   }
   return {
     matches: result.matches,
+    queryWords: result.queryWords,
     isComplete:
       result.predicate === predicate && result.filteredItems === items,
   };

@@ -34,7 +34,7 @@ export default function GlossaryPlaceholder({hasTerms, onClearSearch}) {
       icon="book-outline"
       title={t('glossary.emptyTitle')}
       message={t('glossary.emptyMessage')}
-      topPaddingRatio={0.14}
+      topPaddingRatio={0.7}
       action={{
         icon: 'camera-outline',
         label: t('common.takePhoto'),

@@ -46,10 +46,12 @@ export function useGlossarySearch(query) {
     term => includesEveryWord(searchIndex.getTermSearchText(term), queryWords),
     [searchIndex, queryWords],
   );
-  const {matches, isComplete} = useChunkedFilter(
+  const result = useChunkedFilter(
     terms,
     queryWords.length > 0 ? matchesQuery : null,
+    queryWords,
   );
+  const {matches, isComplete} = result;
 
   /** Returns undefined for an `index` outside `matches`. */
   const getLetterAt = useCallback(
@@ -62,7 +64,7 @@ export function useGlossarySearch(query) {
   return {
     termCount: terms.length,
     matches,
-    queryWords,
+    queryWords: result.queryWords,
     isPending: isLoading || isCollecting || !isComplete,
     getLetterAt,
   };

@@ -9,24 +9,28 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import {SPACING} from '../../styles/theme';
 
+// The header and the message fill about this much of the window.
+const OCCUPIED_HEIGHT = 680;
+
 /**
  * An empty, no-match or failed state in place of a list. `action` holds Button
- * props; `topPaddingRatio` is relative to the window's height.
+ * props; `topPaddingRatio` is the share of the free height that goes above it.
  */
 export default function ListMessage({
   action,
   title,
-  topPaddingRatio = 0.05,
+  topPaddingRatio = 0.25,
   ...emptyStateProps
 }) {
   const {height} = useWindowDimensions();
+  const paddingTop = Math.max(0, height - OCCUPIED_HEIGHT) * topPaddingRatio;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
   return (
-    <View style={[styles.container, {paddingTop: height * topPaddingRatio}]}>
+    <View style={[styles.container, {paddingTop}]}>
       <EmptyState title={title} {...emptyStateProps}>
         <Button style={styles.action} {...action} />
       </EmptyState>

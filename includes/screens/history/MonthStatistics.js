@@ -88,7 +88,7 @@ function MonthStatistics({month, now}) {
             />
             <Icon
               name={CATEGORY_ICONS[category]}
-              size={17}
+              size={16}
               color="onGradient"
             />
           </View>
@@ -111,10 +111,10 @@ const styles = StyleSheet.create({
     // The strip overlaps the toolbar and must not take the back button's taps.
     pointerEvents: 'box-none',
   },
-  total: {minWidth: '25%', maxWidth: '36%', alignItems: 'flex-start'},
+  total: {minWidth: '25%', maxWidth: '33%', alignItems: 'flex-start'},
   totalCount: {fontSize: 40, lineHeight: 52},
   bars: {flex: 1, flexDirection: 'row', alignItems: 'flex-end'},
   column: {flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: SPACING.xs},
-  bar: {width: 19, borderRadius: 6},
+  bar: {width: 19, maxWidth: '75%', borderRadius: 6},
   emptyBar: {opacity: 0.35},
 });

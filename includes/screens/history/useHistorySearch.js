@@ -25,8 +25,7 @@ export function useHistorySearch(filters, now) {
   );
 
   return {
-    ...useChunkedFilter(analyses, predicate),
+    ...useChunkedFilter(analyses, predicate, queryWords),
     isFiltered: predicate !== null,
-    queryWords,
   };
 }
