@@ -28,11 +28,11 @@ export function buildStylesheet({category, language}) {
     p {min-width: 0; white-space: pre-line;}
     header, li, a, blockquote, .field, .notice, .unbreakable {page-break-inside: avoid;}
 
-    header {position: relative; overflow: hidden; padding: 18pt 22pt 20pt; border-radius: 12pt 12pt 0 0;
+    header {position: relative; overflow: hidden; padding: 16pt 22pt; border-radius: 12pt 12pt 0 0;
       color: ${colors.onGradient};
       background: linear-gradient(135deg, ${colors.gradientStart}, ${colors.gradientEnd});}
     .circles {position: absolute; top: -150pt; ${endSide}: -130pt; width: 340pt; height: 340pt;}
-    .masthead {position: relative; display: flex; align-items: center; gap: 7pt; margin-bottom: 16pt;}
+    .masthead {position: relative; display: flex; align-items: center; gap: 7pt; margin-bottom: 13pt;}
     .logo {width: 24pt; height: 24pt;}
     .brand {${buildFont('title', 14)} flex: 1;}
     .badge {${buildFont('bodyStrong', 9)} padding: 3pt 10pt; border-radius: 12pt; color: ${color}; background: ${tint};}
@@ -42,7 +42,7 @@ export function buildStylesheet({category, language}) {
       padding: 6pt 22pt; border-radius: 0 0 12pt 12pt; background: ${colors.primaryTint};}
     .disclaimer {${buildFont('bodyStrong', 9)} color: ${colors.primary};}
 
-    section {margin-top: 16pt;}
+    section {margin-top: 13pt;}
     section > * + * {margin-top: 6pt;}
     h2 {${buildFont('title', 12)} color: ${color}; page-break-after: avoid;}
     .summary {${buildFont('summary', 12.5)}}
