@@ -13,6 +13,7 @@ import {localization} from './includes/adapters/localization';
 import {MapView} from './includes/adapters/mapView';
 import {network} from './includes/adapters/network';
 import {notifications} from './includes/adapters/notifications';
+import {pdfPrinter} from './includes/adapters/pdfPrinter';
 import {pdfRenderer} from './includes/adapters/pdfRenderer';
 import {PdfView} from './includes/adapters/pdfView';
 import {scanner} from './includes/adapters/scanner';
@@ -39,6 +40,7 @@ const services = {
   MapView: IS_MAP_AVAILABLE ? MapView : null,
   network,
   notifications,
+  pdfPrinter,
   pdfRenderer,
   PdfView,
   scanner,
