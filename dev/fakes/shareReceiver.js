@@ -1,8 +1,8 @@
-/** `readLaunchFiles()` resolves further base64 files that were shared while the app was closed. */
+/** `launchFilesPromise` resolves further base64 files that were shared while the app was closed. */
 export function createFakeShareReceiver(
   device,
   fileSystem,
-  readLaunchFiles = async () => [],
+  launchFilesPromise = Promise.resolve([]),
 ) {
   const queuedFiles = [];
   let subscriber = null;
@@ -17,8 +17,8 @@ export function createFakeShareReceiver(
   }
 
   async function claimQueuedFiles() {
-    const launchFiles = await readLaunchFiles();
-    [...launchFiles, ...queuedFiles.splice(0)].forEach(shareFile);
+    const launchFiles = await launchFilesPromise;
+    [...launchFiles.splice(0), ...queuedFiles.splice(0)].forEach(shareFile);
   }
 
   return {

@@ -1,17 +1,18 @@
 import {buildScanPath} from '../domain/pdfFiles';
 import {buildScanPdf} from '../pdf/buildScanPdf';
 import {createAnalysisId} from './analysisId';
-import {assertNotAborted} from './cancellation';
+import {rejectOnAbort} from './cancellation';
 import {savePdf} from './savePdf';
 
 // 200 dpi on A4.
 const SCAN_IMAGE = {maxDimension: 2340, quality: 0.75};
 
 // The resizer also applies the EXIF orientation, which a PDF ignores.
-async function readScanImage(pageUri, {fileSystem, imageResizer}) {
+async function readScanImage(pageUri, {services, signal}) {
+  const {fileSystem, imageResizer} = services;
   const resizedUri = await imageResizer.resizeImage(pageUri, SCAN_IMAGE);
   try {
-    return await fileSystem.readBase64(resizedUri);
+    return await rejectOnAbort(fileSystem.readBase64(resizedUri), signal);
   } finally {
     await fileSystem.deleteTemporaryFile(resizedUri);
   }
@@ -21,8 +22,7 @@ async function readScanImage(pageUri, {fileSystem, imageResizer}) {
 export async function saveScan(pageUris, {services, stores, signal}) {
   const images = [];
   for (const pageUri of pageUris) {
-    images.push(await readScanImage(pageUri, services));
-    assertNotAborted(signal);
+    images.push(await readScanImage(pageUri, {services, signal}));
   }
   const analysisId = createAnalysisId();
   const pageCount = pageUris.length;

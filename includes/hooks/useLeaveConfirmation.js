@@ -18,7 +18,7 @@ export function useLeaveConfirmation(isRequired) {
       setBlockedAction(action);
     } else {
       // A screen above this one returns to Home: stop here instead.
-      navigation.popTo(route.name);
+      navigation.popTo(route.name, route.params);
     }
   });
 

@@ -1,26 +1,36 @@
 import axios from 'axios';
-import {clear, createStore, set, values} from 'idb-keyval';
+import {createStore, set, update} from 'idb-keyval';
 import {createFakeShareReceiver} from '../../fakes/shareReceiver';
 import {chooseFile, decodeBlob, encodeBlob} from './browserFiles';
 import {pickOwnFile} from './imageServices';
 import {createPreviewPdfView} from './pdfView';
 import {createPreviewScanner} from './scanner';
 
+/** Reads and empties `inbox` in one transaction. */
+async function takeLaunchFiles(inbox) {
+  let launchFiles;
+  await update(
+    'files',
+    (files = []) => {
+      launchFiles = files;
+      return [];
+    },
+    inbox,
+  );
+  return launchFiles;
+}
+
 function createPreviewShareReceiver(device, fileSystem) {
   const inbox = createStore('shareInbox', 'files');
   const shareReceiver = createFakeShareReceiver(
     device,
     fileSystem,
-    async () => {
-      const launchFiles = await values(inbox);
-      await clear(inbox);
-      return launchFiles;
-    },
+    takeLaunchFiles(inbox),
   );
 
   /** Delivers the file after the next page load, like a share to a closed app. */
   function queueLaunchShare(base64) {
-    return set('file', base64, inbox);
+    return set('files', [base64], inbox);
   }
 
   async function chooseAndShareFile({isColdStart = false} = {}) {

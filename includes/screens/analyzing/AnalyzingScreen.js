@@ -5,6 +5,7 @@ import {showErrorMessage} from '../../hooks/flashMessages';
 import {useAnalysisRun} from '../../hooks/useAnalysisRun';
 import {useConsent} from '../../hooks/useConsent';
 import {useOwnRoute} from '../../hooks/useOwnRoute';
+import {useSettingsStore} from '../../hooks/useStores';
 import AnalysisFailure from './AnalysisFailure';
 import AnalysisProgress from './AnalysisProgress';
 import ConsentSheet from './ConsentSheet';
@@ -25,6 +26,7 @@ export default function AnalyzingScreen({navigation, route}) {
   const {t} = useTranslation();
   const {closeRoute, replaceRoute} = useOwnRoute();
   const {isConsentPending, waitForConsent, grantConsent} = useConsent();
+  const hasConsented = useSettingsStore(state => state.hasConsented);
   const {input, step, errorCode, retryRun, cancelRun} = useAnalysisRun({
     source,
     category,
@@ -37,6 +39,13 @@ export default function AnalyzingScreen({navigation, route}) {
     () => navigation.addListener('beforeRemove', cancelRun),
     [navigation, cancelRun],
   );
+
+  // The user can agree on the Analyzing screen of a file that was shared meanwhile.
+  useEffect(() => {
+    if (isConsentPending && hasConsented) {
+      grantConsent();
+    }
+  }, [isConsentPending, hasConsented, grantConsent]);
 
   function openResult(analysis) {
     AccessibilityInfo.announceForAccessibility(analysis.title);

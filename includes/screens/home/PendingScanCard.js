@@ -1,7 +1,7 @@
 import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -14,9 +14,12 @@ import {usePdfActions} from '../../hooks/usePdfActions';
 import {usePendingScanStore} from '../../hooks/useStores';
 import {SPACING} from '../../styles/theme';
 
+const MIN_WIDTH_FOR_ICON = 360;
+
 export default function PendingScanCard({scan, onAnalyze}) {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
+  const {width, fontScale} = useWindowDimensions();
   const discardPendingScan = usePendingScanStore(
     state => state.discardPendingScan,
   );
@@ -38,7 +41,9 @@ export default function PendingScanCard({scan, onAnalyze}) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <IconTile icon="scan-outline" />
+        {width / fontScale >= MIN_WIDTH_FOR_ICON && (
+          <IconTile icon="scan-outline" />
+        )}
         <View style={styles.text}>
           <AppText role="heading" variant="bodyStrong">
             {t('pendingScan.title')}
@@ -88,8 +93,8 @@ export default function PendingScanCard({scan, onAnalyze}) {
 
 const styles = StyleSheet.create({
   card: {padding: SPACING.md, gap: SPACING.sm},
-  header: {flexDirection: 'row', alignItems: 'center'},
-  text: {flex: 1, marginStart: SPACING.md},
+  header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  text: {flex: 1},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   button: {flexGrow: 1, minWidth: '45%', maxWidth: '100%', minHeight: 48},
 });

@@ -1,5 +1,6 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import AppText from '../../components/AppText';
 import {useTheme} from '../../hooks/useTheme';
 import {RADIUS, SPACING} from '../../styles/theme';
@@ -7,23 +8,31 @@ import {RADIUS, SPACING} from '../../styles/theme';
 const CUTOUT_RADIUS = 32;
 // The scrim is a border around the cutout, wide enough to cover the screen.
 const SCRIM_WIDTH = 600;
+// In a lower cutout, the hint would cover the subject.
+const MIN_HEIGHT_FOR_HINT = 160;
 
 export default function Viewfinder() {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const {fontScale} = useWindowDimensions();
+  const [height, setHeight] = useState(Infinity);
 
   return (
-    <View style={styles.cutout}>
+    <View
+      style={styles.cutout}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}>
       <View style={[styles.scrim, {borderColor: colors.scrim}]} />
       <View style={[styles.outline, {borderColor: colors.onGradient}]}>
-        <View style={[styles.hint, {backgroundColor: colors.cameraControl}]}>
-          <AppText
-            variant="captionStrong"
-            color="onGradient"
-            style={styles.hintText}>
-            {t('home.hint')}
-          </AppText>
-        </View>
+        {height / fontScale >= MIN_HEIGHT_FOR_HINT && (
+          <View style={[styles.hint, {backgroundColor: colors.cameraControl}]}>
+            <AppText
+              variant="captionStrong"
+              color="onGradient"
+              style={styles.hintText}>
+              {t('home.hint')}
+            </AppText>
+          </View>
+        )}
       </View>
     </View>
   );

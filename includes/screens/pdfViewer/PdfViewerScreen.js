@@ -10,7 +10,6 @@ import ScreenHeader from '../../components/ScreenHeader';
 import {usePdfActions} from '../../hooks/usePdfActions';
 import {useServices} from '../../hooks/useServices';
 import {useTheme} from '../../hooks/useTheme';
-import {RADIUS, SPACING} from '../../styles/theme';
 
 export default function PdfViewerScreen({navigation, route}) {
   const {pdfPath, title, sourceType} = route.params;
@@ -39,8 +38,13 @@ export default function PdfViewerScreen({navigation, route}) {
       <ScreenHeader
         title={t(
           sourceType === 'scan' ? 'pdfViewer.scanTitle' : 'pdfViewer.title',
-        )}
-      />
+        )}>
+        <AppText variant="caption" color="onGradientMuted">
+          {pagePosition
+            ? t('pdfViewer.pagePosition', pagePosition)
+            : t('pdfViewer.loading')}
+        </AppText>
+      </ScreenHeader>
       <View style={styles.content}>
         <PdfView
           uri={uri}
@@ -48,14 +52,7 @@ export default function PdfViewerScreen({navigation, route}) {
           onError={() => setHasFailed(true)}
           style={[styles.content, {backgroundColor: colors.border}]}
         />
-        {pagePosition ? (
-          <View
-            style={[styles.position, {backgroundColor: colors.cameraControl}]}>
-            <AppText variant="captionStrong" color="onGradient">
-              {t('pdfViewer.pagePosition', pagePosition)}
-            </AppText>
-          </View>
-        ) : (
+        {!pagePosition && (
           <ActivityIndicator
             aria-label={t('pdfViewer.loading')}
             style={styles.indicator}
@@ -84,15 +81,6 @@ export default function PdfViewerScreen({navigation, route}) {
 const styles = StyleSheet.create({
   content: {flex: 1},
   indicator: {position: 'absolute', inset: 0, pointerEvents: 'none'},
-  position: {
-    position: 'absolute',
-    bottom: SPACING.lg,
-    alignSelf: 'center',
-    paddingHorizontal: 14,
-    paddingVertical: 7,
-    borderRadius: RADIUS.pill,
-    pointerEvents: 'none',
-  },
   footer: {flexDirection: 'row', flexWrap: 'wrap'},
   button: {flexGrow: 1, minWidth: '45%', maxWidth: '100%'},
 });
