@@ -3,15 +3,20 @@ import {setDeviceState} from '../support/app';
 import {shareFile} from '../support/files';
 import {test} from './fixtures';
 
+function waitForScannedPage({app, page}, pageNumber) {
+  const name = app.t('scanner.viewPage', {pageNumber});
+  return page.getByRole('button', {name, exact: true}).waitFor();
+}
+
 test('Scanner and its sheets', async ({app, page}) => {
   await app.open();
   await app.press('home.scan');
   for (const [index, sampleId] of ['invoice', 'notice'].entries()) {
-    await app.waitForText('scanner.summary', {count: index + 1});
+    await waitForScannedPage({app, page}, index + 1);
     await setDeviceState(page, {sampleId});
     await app.press('scanner.addPage');
   }
-  await app.waitForText('scanner.summary', {count: 3});
+  await waitForScannedPage({app, page}, 3);
   await app.capture('scanner');
   await app.press('scanner.viewPage', {pageNumber: 2});
   await app.capture('scanner-page');
@@ -34,10 +39,10 @@ test('Scanner without pages', async ({app, page}) => {
   await app.capture('scanner-failed');
 });
 
-test('Scanner with too many pages', async ({app}) => {
+test('Scanner with too many pages', async ({app, page}) => {
   await app.open({device: {scannedPageCount: 32}});
   await app.press('home.scan');
-  await app.waitForText('scanner.summary', {count: 32});
+  await waitForScannedPage({app, page}, 32);
   await app.capture('scanner-too-many-pages');
 });
 
