@@ -10,7 +10,13 @@ const DEFAULT_STATE = {
   hasNotificationPermission: true,
   hasVoices: true,
   isStorageFull: false,
+  isKeyListingFailing: false,
+  storageReadDelayMs: 0,
   systemLocale: 'en-GB',
+  layoutDirection: 'ltr',
+  mapScenario: 'success',
+  pickedFile: null,
+  scannedPageCount: 1,
 
   // Effects, recorded by the fakes.
   inputSampleId: null,
@@ -18,7 +24,15 @@ const DEFAULT_STATE = {
   notifications: [],
   clipboardText: null,
   sharedItems: [],
+  printedPages: [],
+  openedPdf: null,
+  utterances: [],
+  restartDirection: null,
   isAppSettingsOpen: false,
+  isCameraActive: false,
+  isLayoutDirectionLocked: false,
+  isSpeaking: false,
+  isTorchOn: false,
 };
 
 /** The state of a simulated phone, which all fakes share. */

@@ -1,12 +1,5 @@
 /** Follows `systemLocale` and `layoutDirection`, and records `restartDirection`. */
 export function createFakeLocalization(device) {
-  device.setState(state => ({
-    layoutDirection: 'ltr',
-    isLayoutDirectionLocked: false,
-    restartDirection: null,
-    ...state,
-  }));
-
   return {
     getSystemLocales: () => [device.getState().systemLocale],
     getLayoutDirection: () => device.getState().layoutDirection,

@@ -9,8 +9,6 @@ export function createFakePdfPrinter(
   fileSystem,
   renderPdf = async () => PDF_HEADER_BASE64,
 ) {
-  device.setState({printedPages: []});
-
   async function printPdf(page) {
     device.setState(state => ({printedPages: [...state.printedPages, page]}));
     return fileSystem.addTemporaryFile(await renderPdf(page));

@@ -14,7 +14,7 @@ const PAGE_JPEG_BASE64 =
  */
 export function createFakePdfServices(device, fileSystem) {
   async function scanPages() {
-    const {sampleId, scannedPageCount = 1} = device.getState();
+    const {sampleId, scannedPageCount} = device.getState();
     device.setState({inputSampleId: sampleId});
     return Array.from({length: scannedPageCount}, () =>
       fileSystem.addTemporaryFile(PAGE_JPEG_BASE64),
@@ -22,7 +22,7 @@ export function createFakePdfServices(device, fileSystem) {
   }
 
   async function pickPdf() {
-    const {pickedFile = null} = device.getState();
+    const {pickedFile} = device.getState();
     device.setState({inputSampleId: null});
     return pickedFile === null ? null : fileSystem.addTemporaryFile(pickedFile);
   }

@@ -29,8 +29,6 @@ export function playSilently({text, rate}, signal) {
  * `{text, language, voiceId, rate}`.
  */
 export function createFakeSpeech(device, playUtterance = playSilently) {
-  device.setState({utterances: [], isSpeaking: false});
-
   function getVoices() {
     return device.getState().hasVoices ? VOICES : [];
   }

@@ -1,11 +1,11 @@
-// Must be first: libraries read I18nManager when they load.
+// Must be first, because libraries read I18nManager when they load, and must
+// have no binding, because Metro defers such an import until its first use.
 import './layoutDirection';
 import {AppRegistry, StyleSheet, View} from 'react-native';
 import App from '../../App';
 import {createFakeDevice} from '../fakes/device';
 import {buildSampleHistory} from '../sampleAnalyses';
 import {seedStorage} from '../seedStorage';
-import {LAYOUT_DIRECTION} from './layoutDirection';
 import {createPreviewServices} from './services';
 
 // Set by the panel in the parent window, or by a test before the page loads.
@@ -21,7 +21,7 @@ async function seedHistory(count) {
 
 function Preview() {
   return (
-    <View dir={LAYOUT_DIRECTION} style={styles.root}>
+    <View dir={document.dir} style={styles.root}>
       <App services={services} />
     </View>
   );

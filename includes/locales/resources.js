@@ -1,21 +1,42 @@
-import capture from './en/capture.json';
-import categories from './en/categories.json';
-import common from './en/common.json';
-import documents from './en/documents.json';
-import history from './en/history.json';
-import output from './en/output.json';
-import settings from './en/settings.json';
+import ar from './ar.json';
+import de from './de.json';
+import en from './en.json';
+import es from './es.json';
+import fa from './fa.json';
+import fr from './fr.json';
+import hi from './hi.json';
+import it from './it.json';
+import pl from './pl.json';
+import pt from './pt.json';
+import ro from './ro.json';
+import ru from './ru.json';
+import tr from './tr.json';
+import uk from './uk.json';
+import vi from './vi.json';
+import zh from './zh.json';
 
-export const RESOURCES = {
-  en: {
-    translation: {
-      ...common,
-      ...capture,
-      ...categories,
-      ...documents,
-      ...history,
-      ...output,
-      ...settings,
-    },
-  },
+const TRANSLATIONS_BY_LANGUAGE = {
+  ar,
+  de,
+  en,
+  es,
+  fa,
+  fr,
+  hi,
+  it,
+  pl,
+  pt,
+  ro,
+  ru,
+  tr,
+  uk,
+  vi,
+  zh,
 };
+
+export const RESOURCES = Object.fromEntries(
+  Object.entries(TRANSLATIONS_BY_LANGUAGE).map(([language, translation]) => [
+    language,
+    {translation},
+  ]),
+);

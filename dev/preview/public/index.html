@@ -37,9 +37,12 @@
       <label><input type="checkbox" name="isStorageFull" /> Storage full</label>
       <div class="actions">
         <button type="button" id="share-file">Share a file in</button>
-        <button type="button" id="restart-app">Restart the app</button>
+        <button type="button" id="share-file-cold">
+          Share in while closed
+        </button>
         <button type="button" id="seed-samples">Seed history</button>
         <button type="button" id="seed-large-history">Seed 10,000</button>
+        <button type="button" id="restart-app">Restart the app</button>
       </div>
       <div id="notifications"></div>
     </form>

@@ -61,6 +61,9 @@ button {
   grid-template-columns: 1fr 1fr;
   gap: 8px;
 }
+#restart-app {
+  grid-column: span 2;
+}
 #notifications {
   display: grid;
   gap: 8px;

@@ -46,6 +46,8 @@ async function startPanel() {
 
 const ACTIONS_BY_BUTTON_ID = {
   'share-file': () => getPreview().services.shareReceiver.chooseAndShareFile(),
+  'share-file-cold': () =>
+    getPreview().services.shareReceiver.chooseAndShareFile({isColdStart: true}),
   'restart-app': () => frame.contentWindow.location.reload(),
   'seed-samples': () => getPreview().seedHistory(),
   'seed-large-history': () => getPreview().seedHistory(10000),

@@ -24,7 +24,7 @@ function cropToSheet(markup) {
 export function createPreviewScanner(device, fileSystem) {
   return {
     async scanPages() {
-      const {sampleId, scannedPageCount = 1} = device.getState();
+      const {sampleId, scannedPageCount} = device.getState();
       device.setState({inputSampleId: sampleId});
       const {data} = await axios.get(`/dev/samples/${sampleId}.svg`);
       const blob = new Blob([cropToSheet(data)], {type: 'image/svg+xml'});

@@ -82,3 +82,10 @@ export function describeReplyNotes(suggestedReply, facts, translate) {
     suggestedReply.isObjection && translate('suggestedReply.objection'),
   ].filter(Boolean);
 }
+
+/** Returns the label of one version of the reply. `version` is `toSend` or `toRead`. */
+export function describeReplyVersion(version, language, translate) {
+  return translate(`suggestedReply.${version}`, {
+    language: translate([`languageName.${language}`, 'languageName.unknown']),
+  });
+}

@@ -3,6 +3,7 @@ import {getDeadlineState} from '../deadlines/deadlineState';
 import {describeTimeLeft} from '../deadlines/deadlineText';
 import {selectPrimaryDeadline} from '../document/deadlineFacts';
 import {buildDocumentFacts} from '../document/documentFacts';
+import {joinLabels} from '../labels';
 import {buildMedicineFacts} from '../medicine/medicineFacts';
 import {buildParcelFacts} from '../parcel/parcelFacts';
 
@@ -67,10 +68,6 @@ function buildDocumentRow(analysis, {docType}, options) {
   };
 }
 
-function joinParts(parts) {
-  return parts.filter(Boolean).join(' · ');
-}
-
 function buildCategoryRow(analysis, details, options) {
   const {translate} = options;
   switch (details.category) {
@@ -93,10 +90,15 @@ function buildCategoryRow(analysis, details, options) {
     }
     case 'landmark':
       return {
-        subtitle: joinParts([details.location, details.constructionPeriod]),
+        subtitle: joinLabels(
+          [details.location, details.constructionPeriod],
+          translate,
+        ),
       };
     case 'wine':
-      return {subtitle: joinParts([details.name, details.vintage])};
+      return {
+        subtitle: joinLabels([details.name, details.vintage], translate),
+      };
     case 'quiz':
       return {subtitle: details.answer};
     case 'nature':

@@ -1,6 +1,7 @@
 import {parseReply} from '../analysisRecord';
 import {getDisclaimer} from '../disclaimers';
 import {listUsableTerms} from '../glossaryMatching';
+import {describeCategory} from '../labels';
 import {buildLinks} from '../links';
 import {buildField, buildLink, buildParagraph, buildSection} from './blocks';
 import {
@@ -33,13 +34,6 @@ function buildGlossarySection({reply, translate}) {
       buildField({label: term, value: definition, variant: 'definition'}),
     ),
   );
-}
-
-function describeCategory({category, docType}, translate) {
-  const categoryName = translate(`category.${category}`);
-  return docType
-    ? `${categoryName} · ${translate(`documentType.${docType}`)}`
-    : categoryName;
 }
 
 function describeSender({sender}, translate) {

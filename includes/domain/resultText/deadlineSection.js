@@ -6,6 +6,7 @@ import {
   describeDueDate,
   describeTimeLeft,
 } from '../deadlines/deadlineText';
+import {sortByDueDate} from '../deadlines/sortOrder';
 import {getLanguageCode} from '../languages';
 import {buildField, buildSection} from './blocks';
 
@@ -43,16 +44,11 @@ function buildDeadlineField(deadline, context) {
   });
 }
 
-function getSortKey({dueDate}) {
-  return dueDate ? Date.parse(dueDate) : Number.MAX_SAFE_INTEGER;
-}
-
-/** Earliest first; `deadlines` without a date come last. */
 export function buildDeadlineSection(deadlines, context) {
   return buildSection(
     context.translate('resultText.deadlines'),
-    [...deadlines]
-      .sort((first, second) => getSortKey(first) - getSortKey(second))
-      .map(deadline => buildDeadlineField(deadline, context)),
+    sortByDueDate(deadlines).map(deadline =>
+      buildDeadlineField(deadline, context),
+    ),
   );
 }

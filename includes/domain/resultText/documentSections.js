@@ -5,6 +5,7 @@ import {
   describePaymentDetails,
   describePaymentInstruction,
   describeReplyNotes,
+  describeReplyVersion,
   describeWarning,
 } from '../document/documentText';
 import {getLanguageCode} from '../languages';
@@ -72,12 +73,8 @@ function buildReplySection(facts, {analysis, reply, translate}) {
   }
   const {purpose, isOptional, text, translation} = suggestedReply;
 
-  function buildVersion(labelKey, versionText, language) {
-    const languageName = translate([
-      `suggestedReply.language.${language}`,
-      'suggestedReply.language.unknown',
-    ]);
-    const label = translate(labelKey, {language: languageName});
+  function buildVersion(version, versionText, language) {
+    const label = describeReplyVersion(version, language, translate);
     return buildQuote({label, text: versionText, language});
   }
 
@@ -89,12 +86,8 @@ function buildReplySection(facts, {analysis, reply, translate}) {
       'warning',
       describeReplyNotes(suggestedReply, facts, translate),
     ),
-    buildVersion(
-      'suggestedReply.toSend',
-      text,
-      getLanguageCode(documentLanguage),
-    ),
-    buildVersion('suggestedReply.toRead', translation, analysis.language),
+    buildVersion('toSend', text, getLanguageCode(documentLanguage)),
+    buildVersion('toRead', translation, analysis.language),
   ]);
 }
 

@@ -1,3 +1,5 @@
+import {joinLabels} from '../labels';
+
 // Both functions return `{label, value, note}`. Without a `value`, `note` says why.
 
 export function describeVintage({vintage}, translate) {
@@ -15,7 +17,7 @@ export function describeGrapes({grapes, isGrapeInferred}, translate) {
   }
   return {
     label,
-    value: names.join(' · '),
+    value: joinLabels(names, translate),
     note: isGrapeInferred ? translate('wine.typicalGrape') : null,
   };
 }

@@ -1,5 +1,6 @@
 import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import RestartSheet from '../../components/RestartSheet';
 import {useCameraSession} from '../../hooks/useCameraSession';
 import {useCapture} from '../../hooks/useCapture';
 import {useServices} from '../../hooks/useServices';
@@ -52,6 +53,7 @@ export default function HomeScreen({navigation}) {
           onScan={() => navigation.navigate('Scanner', {category})}
         />
       </CapturePanel>
+      <RestartSheet />
     </View>
   );
 }

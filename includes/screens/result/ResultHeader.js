@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import GradientBackground from '../../components/GradientBackground';
+import {describeCategory, joinLabels} from '../../domain/labels';
 import {useFormatters} from '../../hooks/useFormatters';
 import {ThemeContext} from '../../hooks/useTheme';
 import {CATEGORY_ICONS} from '../../styles/categoryIcons';
@@ -12,16 +13,12 @@ import {LIGHT_THEME, SPACING} from '../../styles/theme';
 import {TOOLBAR_HEIGHT} from './ResultToolbar';
 import {useResult} from './useResult';
 
-function joinLabels(labels) {
-  return labels.filter(Boolean).join(' · ');
-}
-
 export default function ResultHeader() {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
   const insets = useSafeAreaInsets();
   const {analysis, reply} = useResult();
-  const {category, docType, sender} = reply.details;
+  const {category, sender} = reply.details;
   const isToday = moment().isSame(analysis.createdAt, 'day');
   const createdAt = t('result.createdAt', {
     date: isToday ? t('common.today') : formatDate(analysis.createdAt),
@@ -36,10 +33,7 @@ export default function ResultHeader() {
         <Badge
           tone={category}
           icon={CATEGORY_ICONS[category]}
-          label={joinLabels([
-            t(`category.${category}`),
-            docType && t(`documentType.${docType}`),
-          ])}
+          label={describeCategory(reply.details, t)}
         />
       </ThemeContext>
       <AppText
@@ -51,7 +45,7 @@ export default function ResultHeader() {
         {analysis.title}
       </AppText>
       <AppText variant="caption" color="onGradientMuted">
-        {joinLabels([sender, createdAt])}
+        {joinLabels([sender, createdAt], t)}
       </AppText>
     </View>
   );

@@ -60,7 +60,7 @@ export default function LanguageScreen() {
                 language={language}
                 description={
                   language !== interfaceLanguage &&
-                  t(`languageSettings.names.${language}`)
+                  t(`languageName.${language}`)
                 }
                 isSelected={appLanguage === language}
                 onPress={() => selectLanguage(language)}

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Divider} from 'react-native-paper';
 import Card from '../../../components/Card';
 import Notice from '../../../components/Notice';
+import {sortByDueDate} from '../../../domain/deadlines/sortOrder';
 import {describePaymentInstruction} from '../../../domain/document/documentText';
 import AmountFigure from './AmountFigure';
 import DeadlineDetails from './DeadlineDetails';
@@ -18,15 +19,6 @@ function isSinglePayment({amount, payment, deadlines}) {
     deadlines.length === 1 &&
     deadlines[0].deadlineType === 'payment' &&
     deadlines[0].dueDate !== null
-  );
-}
-
-/** Earliest first; deadlines without a date come last. */
-function sortByDueDate(deadlines) {
-  const getSortKey = ({dueDate}) =>
-    dueDate ? Date.parse(dueDate) : Number.MAX_SAFE_INTEGER;
-  return [...deadlines].sort(
-    (first, second) => getSortKey(first) - getSortKey(second),
   );
 }
 

@@ -7,7 +7,10 @@ import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Notice from '../../../components/Notice';
 import SegmentedControl from '../../../components/SegmentedControl';
-import {describeReplyNotes} from '../../../domain/document/documentText';
+import {
+  describeReplyNotes,
+  describeReplyVersion,
+} from '../../../domain/document/documentText';
 import {getLanguageCode} from '../../../domain/languages';
 import {useTextActions} from '../../../hooks/useTextActions';
 import {SPACING} from '../../../styles/theme';
@@ -23,23 +26,14 @@ export default function ReplyCard({facts}) {
   const {suggestedReply} = reply.details;
   const {purpose, isOptional, text, translation} = suggestedReply;
   const documentLanguage = getLanguageCode(reply.details.documentLanguage);
-  const getLanguageName = language =>
-    t([
-      `suggestedReply.language.${language}`,
-      'suggestedReply.language.unknown',
-    ]);
   const versionOptions = [
     {
       value: 'original',
-      label: t('suggestedReply.toSend', {
-        language: getLanguageName(documentLanguage),
-      }),
+      label: describeReplyVersion('toSend', documentLanguage, t),
     },
     {
       value: 'translation',
-      label: t('suggestedReply.toRead', {
-        language: getLanguageName(analysis.language),
-      }),
+      label: describeReplyVersion('toRead', analysis.language, t),
     },
   ];
 
