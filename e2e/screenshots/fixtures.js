@@ -1,6 +1,7 @@
 import {test as baseTest, expect} from '@playwright/test';
 import {createI18n} from '../../includes/locales';
-import {openApp, pressButton} from '../support/app';
+import {getByVisibleText, openApp, pressButton} from '../support/app';
+import {simulateTextScale} from '../support/textScale';
 
 const ANIMATION_DURATION_MS = 900;
 
@@ -22,8 +23,12 @@ function measureOverflowHeight() {
 /** `app` drives the preview in the project's language; `press` takes a translation key. */
 export const test = baseTest.extend({
   language: ['en', {option: true}],
+  textScale: [1, {option: true}],
 
-  app: async ({page, language, viewport}, runTest, {project}) => {
+  app: async ({page, language, textScale, viewport}, runTest, {project}) => {
+    if (textScale !== 1) {
+      await simulateTextScale(page, textScale);
+    }
     const {t} = createI18n(language);
     const consoleProblems = [];
     page.on('pageerror', error => consoleProblems.push(error.message));
@@ -64,7 +69,7 @@ export const test = baseTest.extend({
         }),
       press: (key, values) => pressButton(page, t(key, values)),
       waitForText: (key, values) =>
-        page.getByText(t(key, values)).first().waitFor(),
+        getByVisibleText(page, t(key, values)).first().waitFor(),
     });
 
     expect(consoleProblems).toEqual([]);

@@ -15,10 +15,23 @@ const narrowProjects = process.env.NARROW_LANGUAGES?.split(',').map(
   }),
 );
 
+// TEXT_SCALE=2 simulates the system's 200% text size, in `<project>-text-200`.
+const textScale = Number(process.env.TEXT_SCALE ?? 1);
+
+function applyTextScale(project) {
+  if (textScale === 1) {
+    return project;
+  }
+  return {
+    name: `${project.name}-text-${textScale * 100}`,
+    use: {...project.use, textScale},
+  };
+}
+
 module.exports = defineConfig({
   ...baseConfig,
   testDir: '.',
   testIgnore: [],
   outputDir: '../../test-results',
-  projects: narrowProjects ?? DEFAULT_PROJECTS,
+  projects: (narrowProjects ?? DEFAULT_PROJECTS).map(applyTextScale),
 });

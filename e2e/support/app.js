@@ -1,6 +1,8 @@
+import {removeBidiControls} from '../../includes/domain/bidi';
 import {getTextDirection} from '../../includes/domain/languages';
 
 const PHONE_INSETS = {top: 47, bottom: 24};
+const OPTIONAL_BIDI_CONTROLS = '[\\u200e\\u200f\\u2066-\\u2069]*';
 
 /**
  * Opens the preview on a fresh install that holds `analyses` and `settings`.
@@ -35,6 +37,14 @@ export async function openApp(page, {device, analyses, settings} = {}) {
 
 export function pressButton(page, name) {
   return page.getByRole('button', {name, exact: true}).click();
+}
+
+/** Like `getByText`, but ignores the bidi control characters that AppText inserts. */
+export function getByVisibleText(page, text) {
+  const pattern = [...removeBidiControls(text)]
+    .map(character => character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&'))
+    .join(OPTIONAL_BIDI_CONTROLS);
+  return page.getByText(new RegExp(pattern, 'i'));
 }
 
 export async function pickGalleryFile(page, file) {
