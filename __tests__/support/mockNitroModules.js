@@ -7,9 +7,19 @@ const BACK_CAMERA = {
   physicalDevices: [],
 };
 
+let isSessionRunning = false;
+
+/** The listeners of the latest session: `started`, `stopped` and `error`. */
+export const sessionListeners = {};
+
 export const controller = {
   configure: async () => {},
-  setTorchMode: jest.fn(async () => {}),
+  // CameraX rejects every control call until the camera is open.
+  setTorchMode: jest.fn(async () => {
+    if (!isSessionRunning) {
+      throw new Error('Camera is not active.');
+    }
+  }),
   dispose() {},
 };
 
@@ -21,16 +31,25 @@ export const deviceFactory = {
   addOnCameraDevicesChangedListener: () => ({remove() {}}),
 };
 
+async function setSessionRunning(isRunning) {
+  // The camera opens and closes asynchronously.
+  await Promise.resolve();
+  if (isRunning !== isSessionRunning) {
+    isSessionRunning = isRunning;
+    sessionListeners[isRunning ? 'started' : 'stopped']?.();
+  }
+}
+
 async function createCameraSession() {
-  const listeners = {};
+  isSessionRunning = false;
   const createSubscriber = eventName => listener => {
-    listeners[eventName] = listener;
-    return {remove: () => delete listeners[eventName]};
+    sessionListeners[eventName] = listener;
+    return {remove: () => delete sessionListeners[eventName]};
   };
   return {
     configure: async () => [controller],
-    start: async () => listeners.started?.(),
-    stop: async () => listeners.stopped?.(),
+    start: () => setSessionRunning(true),
+    stop: () => setSessionRunning(false),
     dispose() {},
     addOnStartedListener: createSubscriber('started'),
     addOnStoppedListener: createSubscriber('stopped'),

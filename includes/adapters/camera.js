@@ -30,10 +30,18 @@ function useCameraAccess() {
 export const camera = {useCameraAccess};
 
 /** `ref.current.capturePhoto()` resolves the `file://` URI of a temporary JPEG. */
-export function CameraView({ref, isTorchOn, ...cameraProps}) {
+export function CameraView({
+  ref,
+  isActive,
+  isTorchOn,
+  onStarted,
+  onStopped,
+  ...cameraProps
+}) {
   const device = useCameraDevice('back');
   // The default container on iOS is HEIC.
   const photoOutput = usePhotoOutput({containerFormat: 'jpeg'});
+  const [isRunning, setIsRunning] = useState(false);
 
   useImperativeHandle(ref, () => ({
     async capturePhoto() {
@@ -42,17 +50,31 @@ export function CameraView({ref, isTorchOn, ...cameraProps}) {
     },
   }));
 
+  function handleStarted() {
+    setIsRunning(true);
+    onStarted?.();
+  }
+
+  function handleStopped() {
+    setIsRunning(false);
+    onStopped?.();
+  }
+
   if (!device) {
     return null;
   }
+  // Android rejects any mode, `off` included, unless an open camera has a torch.
+  const canSetTorch = device.hasTorch && isActive && isRunning;
   const torchMode = isTorchOn ? 'on' : 'off';
   return (
     <Camera
       {...cameraProps}
       device={device}
       outputs={[photoOutput]}
-      // Setting any mode, `off` included, rejects on a device without a torch.
-      torchMode={device.hasTorch ? torchMode : undefined}
+      isActive={isActive}
+      torchMode={canSetTorch ? torchMode : undefined}
+      onStarted={handleStarted}
+      onStopped={handleStopped}
       enableNativeTapToFocusGesture
       enableNativeZoomGesture
     />

@@ -35,7 +35,7 @@ export function useCameraSession() {
   );
   const [isRequesting, setIsRequesting] = useState(canRequestPermission);
   const [isRunning, setIsRunning] = useState(false);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [hasError, setHasError] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const isActive = isFocused && !isInBackground;
 
@@ -48,14 +48,15 @@ export function useCameraSession() {
 
   useEffect(() => {
     setIsTorchOn(false);
-    setHasFailed(false);
+    setHasError(false);
   }, [isActive]);
 
   const status = getCameraStatus({
     hasPermission,
     isRequesting,
     hasDevice,
-    hasFailed,
+    // A session that keeps running had a recoverable error, such as a torch failure.
+    hasFailed: hasError && !isRunning,
   });
   const canCapture = status === 'available' && isRunning;
 
@@ -65,14 +66,13 @@ export function useCameraSession() {
     canUseTorch: canCapture && hasTorch,
     isTorchOn,
     toggleTorch: () => setIsTorchOn(!isTorchOn),
-    restartCamera: () => setHasFailed(false),
+    restartCamera: () => setHasError(false),
     viewProps: {
       isActive,
       isTorchOn,
       onStarted: () => setIsRunning(true),
       onStopped: () => setIsRunning(false),
-      // A running session also reports recoverable errors, such as a torch failure.
-      onError: () => setHasFailed(!isRunning),
+      onError: () => setHasError(true),
     },
   };
 }
