@@ -1,3 +1,5 @@
+import {createFileManagerMock} from '../support/mockFileManager';
+
 const PAGE = {html: '<head></head><p>Hello</p>', fontNames: ['Inter-Regular']};
 const TIMEOUT_MS = 32000;
 
@@ -7,18 +9,14 @@ function loadPrinter(platform) {
   const {NativeModules, Platform} = require('react-native');
   Platform.OS = platform;
   const convert = jest.fn().mockResolvedValue({filePath: '/my cache/1.pdf'});
-  const fileManager = {
-    RNFSMainBundlePath: '/Klarvo.app',
-    addListener: jest.fn(),
-    removeListeners: jest.fn(),
-    readFile: jest.fn(async path => `file:${path}`),
-    readFileAssets: jest.fn(async path => `asset:${path}`),
-    unlink: jest.fn().mockResolvedValue(),
-  };
+  const files = new Map([
+    ['/Klarvo.app/Inter-Regular.ttf', 'bundleFont'],
+    ['/android_asset/fonts/Inter-Regular.ttf', 'assetFont'],
+  ]);
   NativeModules.HtmlToPdf = {convert};
-  NativeModules.RNFSManager = fileManager;
+  NativeModules.RNFSManager = createFileManagerMock(files);
   const {pdfPrinter} = require('../../includes/adapters/pdfPrinter');
-  return {pdfPrinter, convert, fileManager};
+  return {pdfPrinter, convert, files};
 }
 
 /** Keeps the next conversion pending, and returns the function that resolves it. */
@@ -57,8 +55,8 @@ it('prints white A4 pages to a temporary file', async () => {
 });
 
 it.each([
-  ['ios', 'file:/Klarvo.app/Inter-Regular.ttf'],
-  ['android', 'asset:fonts/Inter-Regular.ttf'],
+  ['ios', 'bundleFont'],
+  ['android', 'assetFont'],
 ])("embeds the page's fonts from the %s assets", async (platform, content) => {
   const {pdfPrinter, convert} = loadPrinter(platform);
 
@@ -124,11 +122,12 @@ describe('a conversion that does not settle', () => {
   });
 
   it('has its late file deleted', async () => {
-    const {fileManager, resolveConversion} = await printUntilTimeout();
+    const {files, resolveConversion} = await printUntilTimeout();
+    files.set('/cache/late.pdf', 'content');
 
     resolveConversion({filePath: '/cache/late.pdf'});
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(fileManager.unlink).toHaveBeenCalledWith('/cache/late.pdf');
+    expect(files.has('/cache/late.pdf')).toBe(false);
   });
 });

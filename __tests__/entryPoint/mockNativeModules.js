@@ -1,4 +1,5 @@
 import {NativeModules} from 'react-native';
+import {CACHES, createFileManagerMock} from '../support/mockFileManager';
 import {photoOutput} from '../support/mockNitroModules';
 
 const EVENT_EMITTER = {addListener() {}, removeListeners() {}};
@@ -37,8 +38,9 @@ export function mockNativeModules({recognizedText}) {
   const storedValues = new Map();
 
   photoOutput.capturePhotoToFile.mockImplementation(async () => {
-    files.set('/cache/VisionCamera_1.jpg', 'photo');
-    return {filePath: '/cache/VisionCamera_1.jpg'};
+    const filePath = `${CACHES}/VisionCamera_1.jpg`;
+    files.set(filePath, 'photo');
+    return {filePath};
   });
 
   for (const name of UNUSED_MODULE_NAMES) {
@@ -47,7 +49,7 @@ export function mockNativeModules({recognizedText}) {
   Object.assign(NativeModules, {
     ImageResizer: {
       async createResizedImage(uri, width) {
-        const path = `/cache/${width}.JPEG`;
+        const path = `${CACHES}/${width}.JPEG`;
         files.set(path, `${files.get(uri.replace('file://', ''))} at ${width}`);
         return {path, uri: `file://${path}`};
       },
@@ -71,16 +73,7 @@ export function mockNativeModules({recognizedText}) {
       configure() {},
       getCurrentState: async () => ({type: 'wifi', isConnected: true}),
     },
-    RNFSManager: {
-      ...EVENT_EMITTER,
-      RNFSCachesDirectoryPath: '/cache',
-      RNFSDocumentDirectoryPath: '/documents',
-      exists: async path => files.has(path),
-      pathForGroup: async () => '/group',
-      readDir: async () => [],
-      readFile: async path => files.get(path),
-      unlink: async path => files.delete(path),
-    },
+    RNFSManager: createFileManagerMock(files),
     RNLocalize: {getLocales: () => [{languageTag: 'en-GB'}]},
     RNRestart: {getReason: async () => null},
     TextRecognition: {

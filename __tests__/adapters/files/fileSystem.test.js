@@ -1,10 +1,10 @@
 import {
   CACHES,
-  createMockDevice,
   DOCUMENTS,
   MODIFICATION_TIME_MS,
   TMP,
-} from './mockDevice';
+} from '../../support/mockFileManager';
+import {createMockDevice} from './mockDevice';
 
 const UUID = '0F8FAD5B-D9CB-469F-A165-70867728950E';
 

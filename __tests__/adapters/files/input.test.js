@@ -1,4 +1,5 @@
-import {CACHES, createMockDevice, DOCUMENTS, TMP} from './mockDevice';
+import {CACHES, DOCUMENTS, TMP} from '../../support/mockFileManager';
+import {createMockDevice} from './mockDevice';
 
 describe('scanner', () => {
   const PAGE_PATH = `${DOCUMENTS}/DOCUMENT_SCAN_0.jpg`;

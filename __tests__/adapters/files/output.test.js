@@ -1,4 +1,5 @@
-import {CACHES, createMockDevice, DOCUMENTS} from './mockDevice';
+import {CACHES, DOCUMENTS} from '../../support/mockFileManager';
+import {createMockDevice} from './mockDevice';
 
 const SAVED_PATH = `${DOCUMENTS}/pdfs/a.pdf`;
 

@@ -1,3 +1,4 @@
+import {CACHES} from '../../support/mockFileManager';
 import {createMockDevice} from './mockDevice';
 
 const LETTER_URI = 'content://mail/Bescheid%20M%C3%A4rz%20100%25.PDF';
@@ -26,7 +27,7 @@ it('delivers a cache copy of a cold-start share before initialShareClaimed resol
   await device.subscribe().initialShareClaimed;
 
   expect(device.shares).toEqual([
-    {uri: expect.stringMatching(/^file:\/\/\/cache\/klarvo-share-[\w-]+$/)},
+    {uri: expect.stringMatching(`^file://${CACHES}/klarvo-share-[\\w-]+$`)},
   ]);
 });
 

@@ -1,3 +1,4 @@
+import {CACHES, DOCUMENTS} from '../../support/mockFileManager';
 import {createMockDevice} from './mockDevice';
 
 const GROUP_INBOX = '/group.app.klarvo/Library/Caches/ShareInbox';
@@ -12,7 +13,7 @@ it('resolves initialShareClaimed when there is no share', async () => {
 
 describe.each([
   ['the Share Extension', `${GROUP_INBOX}/1-A`],
-  ['"Open in"', '/documents/Inbox/Bescheid März 100%.PDF'],
+  ['"Open in"', `${DOCUMENTS}/Inbox/Bescheid März 100%.PDF`],
 ])('a cold-start share from %s', (sourceName, inboxPath) => {
   let device;
 
@@ -27,7 +28,7 @@ describe.each([
 
   it('leaves only the cache copy', () => {
     expect([...device.files.keys()]).toEqual([
-      expect.stringMatching(/^\/cache\/klarvo-share-[\w-]+$/),
+      expect.stringMatching(`^${CACHES}/klarvo-share-[\\w-]+$`),
     ]);
   });
 

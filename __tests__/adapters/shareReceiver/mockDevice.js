@@ -1,47 +1,6 @@
 /* eslint-env jest */
 
-/** Mirrors RNFSManager over `files`, a map from path or content URI to content. */
-function createFileManagerMock(files) {
-  function readFile(path) {
-    if (!files.has(path)) {
-      throw new Error(`ENOENT: ${path}`);
-    }
-    return files.get(path);
-  }
-
-  return {
-    RNFSCachesDirectoryPath: '/cache',
-    RNFSDocumentDirectoryPath: '/documents',
-    RNFSFileTypeRegular: 'regular',
-    addListener: jest.fn(),
-    removeListeners: jest.fn(),
-    pathForGroup: jest.fn(async groupId => `/${groupId}`),
-    copyFile: jest.fn(async (sourcePath, destinationPath) => {
-      files.set(destinationPath, readFile(sourcePath));
-    }),
-    moveFile: jest.fn(async (sourcePath, destinationPath) => {
-      files.set(destinationPath, readFile(sourcePath));
-      files.delete(sourcePath);
-    }),
-    async unlink(path) {
-      readFile(path);
-      files.delete(path);
-    },
-    async readDir(directory) {
-      const paths = [...files.keys()].filter(path =>
-        path.startsWith(`${directory}/`),
-      );
-      if (paths.length === 0) {
-        throw new Error(`ENOENT: ${directory}`);
-      }
-      return paths.map(path => ({
-        path,
-        name: path.split('/').at(-1),
-        type: 'regular',
-      }));
-    },
-  };
-}
+import {createFileManagerMock} from '../../support/mockFileManager';
 
 /** Loads a new adapter instance, with the real libraries, over mocked native modules. */
 export function createMockDevice(platform, initialFiles = {}) {
