@@ -57,7 +57,7 @@ async function createCameraSession() {
   };
 }
 
-const cameraFactory = {
+export const cameraFactory = {
   cameraPermissionStatus: 'authorized',
   createCameraSession,
   createDeviceFactory: async () => deviceFactory,

@@ -12,17 +12,20 @@ function useCameraAccess() {
     useCameraPermission();
   const device = useCameraDevice('back');
   // `device` is also undefined while the library enumerates the cameras.
-  const [isEnumerated, setIsEnumerated] = useState(false);
+  const [isMissing, setIsMissing] = useState(false);
 
   useEffect(() => {
-    getDefaultCameraDevice('back').finally(() => setIsEnumerated(true));
+    getDefaultCameraDevice('back').then(
+      defaultDevice => setIsMissing(!defaultDevice),
+      () => setIsMissing(true),
+    );
   }, []);
 
   return {
     hasPermission,
     canRequestPermission,
     requestPermission,
-    hasDevice: Boolean(device) || !isEnumerated,
+    hasDevice: Boolean(device) || !isMissing,
     hasTorch: Boolean(device?.hasTorch),
   };
 }
