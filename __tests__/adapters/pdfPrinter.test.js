@@ -50,7 +50,6 @@ it('prints white A4 pages to a temporary file', async () => {
     height: 842,
     padding: 40,
     bgColor: '#FFFFFF',
-    shouldPrintBackgrounds: true,
   });
 });
 

@@ -24,8 +24,10 @@ async function convertPage(page) {
   const {width, height, margin} = PAGE_LAYOUT;
   const html = await embedFonts(page, readFont);
   // Without `directory`, both platforms write to a temporary directory.
+  // The page's `print-color-adjust` replaces `shouldPrintBackgrounds`, with which
+  // iOS accesses its WKWebView off the main thread.
   const {filePath} = await generatePDF({
-    // Android ignores `padding`, `bgColor` and `shouldPrintBackgrounds`.
+    // Android ignores `padding` and `bgColor`.
     html:
       Platform.OS === 'android'
         ? insertStylesheet(html, PAGE_MARGIN_RULE)
@@ -35,7 +37,6 @@ async function convertPage(page) {
     height,
     padding: margin,
     bgColor: '#FFFFFF',
-    shouldPrintBackgrounds: true,
   });
   return filePath;
 }
