@@ -1,3 +1,4 @@
+import {PDFDocument} from '@cantoo/pdf-lib';
 import {
   buildPageText,
   buildPdf,
@@ -56,4 +57,15 @@ it.each([
   const pdf = await INVALID_FILE_BUILDERS[fixtureName]();
 
   await expect(readPdf(pdf)).rejects.toMatchObject({code});
+});
+
+it('reads the value of a filled form field', async () => {
+  const pdfDocument = await PDFDocument.load(await buildTextPdf(1));
+  const field = pdfDocument.getForm().createTextField('Mahngebühr');
+  field.setText('12,50 €');
+  field.addToPage(pdfDocument.getPage(0));
+
+  const {pageTexts} = await readPdf(await pdfDocument.saveAsBase64());
+
+  expect(pageTexts[0]).toContain('Mahngebühr: 12,50 €');
 });

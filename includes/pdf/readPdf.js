@@ -34,13 +34,28 @@ function validatePageCount(pageCount) {
   }
 }
 
+/** The values of a filled form are annotations, which the page's text content omits. */
+async function readFormLines(page) {
+  const annotations = await page.getAnnotations();
+  return annotations
+    .filter(
+      ({fieldType, fieldValue, hidden}) =>
+        fieldType === 'Tx' && fieldValue && !hidden,
+    )
+    .map(
+      ({alternativeText, fieldName, fieldValue}) =>
+        `${alternativeText || fieldName}: ${fieldValue}`,
+    );
+}
+
 async function readPageText(pdfDocument, pageNumber) {
   try {
     const page = await pdfDocument.getPage(pageNumber);
     const {items} = await page.getTextContent();
-    return parseTextLayer(
+    const text = parseTextLayer(
       items.map(({str, hasEOL}) => (hasEOL ? `${str}\n` : str)).join(''),
     );
+    return text && [text, ...(await readFormLines(page))].join('\n');
   } catch {
     // The system's renderer may still draw a page that PDF.js cannot parse.
     return null;
