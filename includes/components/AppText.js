@@ -3,7 +3,7 @@ import {Platform, Text} from 'react-native';
 import {getTextDirection} from '../domain/languages';
 import {useLanguage} from '../hooks/useLanguage';
 import {useTheme} from '../hooks/useTheme';
-import {getTextStyle} from '../styles/typography';
+import {getMaxFontScale, getTextStyle} from '../styles/typography';
 import {insertBidiControls} from './insertBidiControls';
 
 const IsNestedContext = createContext(false);
@@ -46,7 +46,7 @@ export default function AppText({
     <IsNestedContext value={true}>
       <Text
         accessibilityLanguage={textLanguage}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={getMaxFontScale(variant)}
         // The system's Copy would include the inserted control characters.
         selectable={selectable && content === children}
         style={[

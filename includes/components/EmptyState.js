@@ -1,9 +1,8 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../styles/theme';
 import AppText from './AppText';
 import Illustration from './Illustration';
-
-const COMPACT_WINDOW_HEIGHT = 740;
+import {useWindowConstraints} from './useWindowConstraints';
 
 /** The layout of every empty, error and denied state. `children` are its actions. */
 export default function EmptyState({
@@ -13,15 +12,15 @@ export default function EmptyState({
   titleVariant = 'title',
   children,
 }) {
-  const {height} = useWindowDimensions();
+  const {isShort} = useWindowConstraints();
 
   return (
     <View style={styles.container}>
-      <Illustration
-        icon={icon}
-        scale={height < COMPACT_WINDOW_HEIGHT ? 0.55 : 1}
-      />
-      <AppText role="heading" variant={titleVariant} style={styles.text}>
+      <Illustration icon={icon} scale={isShort ? 0.55 : 1} />
+      <AppText
+        role="heading"
+        variant={isShort ? 'heading' : titleVariant}
+        style={styles.text}>
         {title}
       </AppText>
       <AppText color="muted" style={styles.text}>

@@ -3,6 +3,7 @@ import {useTone} from '../hooks/useTheme';
 import {RADIUS, SPACING} from '../styles/theme';
 import AppText from './AppText';
 import Icon from './Icon';
+import {useWindowConstraints} from './useWindowConstraints';
 
 const ICON_BY_TONE = {
   primary: 'information-circle-outline',
@@ -20,9 +21,15 @@ export default function Notice({
   children,
 }) {
   const {color, tint} = useTone(tone);
+  const {isExtraNarrow} = useWindowConstraints();
 
   return (
-    <View style={[styles.notice, {backgroundColor: tint}]}>
+    <View
+      style={[
+        styles.notice,
+        !isExtraNarrow && styles.row,
+        {backgroundColor: tint},
+      ]}>
       <Icon name={icon} color={color} style={styles.icon} />
       <View style={styles.content}>
         {title && (
@@ -39,12 +46,12 @@ export default function Notice({
 
 const styles = StyleSheet.create({
   notice: {
-    flexDirection: 'row',
-    gap: SPACING.md,
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,
   },
+  row: {flexDirection: 'row', gap: SPACING.md},
   icon: {marginTop: 1},
-  content: {flex: 1, gap: SPACING.xs},
+  content: {flexGrow: 1, flexShrink: 1, gap: SPACING.xs},
 });

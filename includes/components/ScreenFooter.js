@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useFooterLayoutHandler} from '../hooks/flashMessages';
 import {useTheme} from '../hooks/useTheme';
 import {SPACING} from '../styles/theme';
 
@@ -7,9 +8,11 @@ import {SPACING} from '../styles/theme';
 export default function ScreenFooter({style, children}) {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  const handleLayout = useFooterLayoutHandler();
 
   return (
     <View
+      onLayout={handleLayout}
       style={[
         styles.footer,
         {

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACING} from '../styles/theme';
+import {MAX_FIXED_FONT_SCALE} from '../styles/typography';
 import AppText from './AppText';
 import BackButton from './BackButton';
 import GradientBackground from './GradientBackground';
@@ -16,7 +17,11 @@ export default function ScreenHeader({title, actions, children}) {
         <BackButton />
         <View style={styles.title}>
           {title && (
-            <AppText role="heading" variant="heading" color="onGradient">
+            <AppText
+              role="heading"
+              variant="heading"
+              color="onGradient"
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
               {title}
             </AppText>
           )}

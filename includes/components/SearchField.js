@@ -3,11 +3,13 @@ import {I18nManager, StyleSheet, TextInput, View} from 'react-native';
 import {useLanguage} from '../hooks/useLanguage';
 import {useTheme} from '../hooks/useTheme';
 import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../styles/theme';
-import {getTextStyle} from '../styles/typography';
+import {getTextStyle, MAX_FIXED_FONT_SCALE} from '../styles/typography';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
 const MAX_QUERY_LENGTH = 200;
+// A placeholder can neither wrap nor scroll.
+const MAX_PLACEHOLDER_FONT_SCALE = 1.25;
 
 /** `label` is both the placeholder and the accessibility label. */
 export default function SearchField({label, value, onChange}) {
@@ -28,7 +30,9 @@ export default function SearchField({label, value, onChange}) {
         value={value}
         onChangeText={onChange}
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={
+          value === '' ? MAX_PLACEHOLDER_FONT_SCALE : MAX_FIXED_FONT_SCALE
+        }
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -3,8 +3,9 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import {useIsFocused} from '@react-navigation/native';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, Modal, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../hooks/useTheme';
@@ -57,6 +58,14 @@ export default function Sheet({
   const insets = useSafeAreaInsets();
   // A shared file or a notification can open another screen above this one.
   const isScreenFocused = useIsFocused();
+  const titleRef = useRef(null);
+
+  // Otherwise a screen reader starts at the backdrop, which closes the sheet.
+  function focusTitle(snapIndex) {
+    if (snapIndex === 0 && titleRef.current) {
+      AccessibilityInfo.sendAccessibilityEvent?.(titleRef.current, 'focus');
+    }
+  }
 
   return (
     <Modal
@@ -78,6 +87,7 @@ export default function Sheet({
           backdropComponent={SheetBackdrop}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
+          onChange={focusTitle}
           onClose={onClose}>
           <BottomSheetScrollView>
             <View
@@ -86,6 +96,7 @@ export default function Sheet({
                 {paddingBottom: insets.bottom + SPACING.lg},
               ]}>
               <AppText
+                ref={titleRef}
                 role="heading"
                 variant="heading"
                 language={titleLanguage}>

@@ -46,6 +46,17 @@ const VARIANTS = {
   iconLabel: {font: 'semiBold', fontSize: 12, lineHeight: 16},
 };
 
+// As in both systems' own text styles, large type grows less than body text.
+const MAX_FONT_SCALE_BY_VARIANT = {figure: 1.6, title: 1.5, heading: 1.7};
+const MAX_FONT_SCALE = 2;
+
+/** For text in bars and overlays, which do not scroll and must leave room for the content. */
+export const MAX_FIXED_FONT_SCALE = 1.5;
+
+export function getMaxFontScale(variant) {
+  return MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE;
+}
+
 export function getTextStyle(variant, language) {
   const {font, ...metrics} = VARIANTS[variant];
   const languageFonts = FONTS_BY_LANGUAGE[language];

@@ -4,6 +4,8 @@ import {useStore} from 'zustand';
 import {createFakeCamera} from '../../fakes/camera';
 import {chooseFile, encodeBlob, renderJpeg} from './browserFiles';
 
+const BLUR_RADIUS = 40;
+
 function getSampleUrl(sampleId) {
   return `/dev/samples/${sampleId}.svg`;
 }
@@ -32,7 +34,12 @@ export function createPreviewImageServices(device, fileSystem) {
     };
     return (
       <View style={style}>
-        <Image source={source} blurRadius={40} style={styles.background} />
+        <Image
+          source={source}
+          resizeMode="stretch"
+          blurRadius={BLUR_RADIUS}
+          style={styles.background}
+        />
         <Image source={source} style={styles.subject} />
       </View>
     );
@@ -61,6 +68,12 @@ export function createPreviewImageServices(device, fileSystem) {
 
 const styles = StyleSheet.create({
   background: {position: 'absolute', inset: 0},
-  // Centers the sample in Home's viewfinder.
-  subject: {position: 'absolute', top: '8%', width: '100%', height: '70%'},
+  // Centers the sample in Home's viewfinder and fades its edges into the background.
+  subject: {
+    position: 'absolute',
+    top: '8%',
+    width: '100%',
+    height: '70%',
+    maskImage: 'linear-gradient(transparent, black 9%, black 94%, transparent)',
+  },
 });

@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import IconTile from '../../components/IconTile';
 import Sheet from '../../components/Sheet';
+import {useWindowConstraints} from '../../components/useWindowConstraints';
 import {SPACING} from '../../styles/theme';
 
 const STATEMENTS = [
@@ -14,12 +15,13 @@ const STATEMENTS = [
 
 export default function ConsentSheet({isOpen, onAccept, onDecline}) {
   const {t} = useTranslation();
+  const {isExtraNarrow} = useWindowConstraints();
 
   return (
     <Sheet isOpen={isOpen} title={t('consent.title')} onClose={onDecline}>
       {STATEMENTS.map(({key, icon}) => (
         <View key={key} style={styles.statement}>
-          <IconTile icon={icon} />
+          {!isExtraNarrow && <IconTile icon={icon} />}
           <AppText style={styles.text}>{t(key)}</AppText>
         </View>
       ))}

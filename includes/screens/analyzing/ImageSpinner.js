@@ -15,12 +15,16 @@ import {SPACING} from '../../styles/theme';
 const ROTATION_DURATION_MS = 1400;
 const VIEW_BOX = '-50 -50 100 100';
 const RING_RADIUS = 31;
+const MIN_SIZE = 170;
+// The title, the steps and Cancel need about this much of the window.
+const TEXT_HEIGHT = 450;
 
 /** A progress ring around the captured image, or around a document icon without one. */
 export default function ImageSpinner({imageUri}) {
   const {colors} = useTheme();
-  const {width, height} = useWindowDimensions();
-  const size = Math.min(width - SPACING.xxl, height * 0.42);
+  const {width, height, fontScale} = useWindowDimensions();
+  const freeHeight = Math.max(MIN_SIZE, height - TEXT_HEIGHT * fontScale);
+  const size = Math.min(width - SPACING.xxl, freeHeight);
   const rotation = useSharedValue(0);
   const rotationStyle = useAnimatedStyle(() => ({
     transform: [{rotate: `${rotation.value}deg`}],

@@ -1,8 +1,10 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
+import {useWindowConstraints} from '../../components/useWindowConstraints';
 import {SPACING} from '../../styles/theme';
 
 const STEPS = ['reading', 'explaining', 'checking'];
@@ -34,11 +36,17 @@ function getStepAppearance(index, currentIndex) {
 
 export default function StepList({currentStep}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {isExtraNarrow} = useWindowConstraints();
+  const visibleSteps = isExtraNarrow ? [currentStep] : STEPS;
   const currentLabel = t(`analyzing.step.${currentStep}`);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(currentLabel);
-  }, [currentLabel]);
+    // The last step can render after Result has opened, and would interrupt its announcement.
+    if (navigation.isFocused()) {
+      AccessibilityInfo.announceForAccessibility(currentLabel);
+    }
+  }, [navigation, currentLabel]);
 
   return (
     <View
@@ -46,9 +54,9 @@ export default function StepList({currentStep}) {
       role="progressbar"
       aria-label={currentLabel}
       style={styles.list}>
-      {STEPS.map((step, index) => {
+      {visibleSteps.map(step => {
         const {icon, iconColor, color, variant} = getStepAppearance(
-          index,
+          STEPS.indexOf(step),
           STEPS.indexOf(currentStep),
         );
         return (

@@ -7,6 +7,7 @@ import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import StatusLabel from '../../components/StatusLabel';
 import Touchable from '../../components/Touchable';
+import {useWindowConstraints} from '../../components/useWindowConstraints';
 import {buildExcerpt} from '../../domain/history/excerpt';
 import {buildRowFacts} from '../../domain/history/rowFacts';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -34,6 +35,7 @@ export default function AnalysisCard({
   const {t} = useTranslation();
   const language = useLanguage();
   const {formatAmount} = useFormatters();
+  const {isNarrow, isExtraNarrow} = useWindowConstraints();
   const {color, tint} = useTone(analysis.category);
   const {subtitle, subtitleLanguage, deadline, warnings} = useMemo(
     () => buildRowFacts(analysis, {now, translate: t, formatAmount, language}),
@@ -63,8 +65,12 @@ export default function AnalysisCard({
           nativeEvent.actionName === 'delete' && onDelete()
         }
         onPress={onPress}
-        style={styles.row}>
-        <View style={[styles.categoryColumn, {backgroundColor: tint}]}>
+        style={!isExtraNarrow && styles.row}>
+        <View
+          style={[
+            isExtraNarrow ? styles.categoryBanner : styles.categoryColumn,
+            {backgroundColor: tint},
+          ]}>
           <Icon
             name={CATEGORY_ICONS[analysis.category]}
             size={24}
@@ -77,12 +83,14 @@ export default function AnalysisCard({
             language={analysis.language}
             text={analysis.title}
             queryWords={queryWords}
+            style={styles.text}
           />
           {Boolean(subtitle) && (
             <AppText
               variant="caption"
               color="muted"
               language={subtitleLanguage}
+              style={styles.text}
               // An amount must never be truncated.
               numberOfLines={analysis.category === 'document' ? undefined : 2}>
               {subtitle}
@@ -113,12 +121,14 @@ export default function AnalysisCard({
             </View>
           ))}
         </View>
-        <Icon
-          name="chevron-forward"
-          size={18}
-          color="muted"
-          style={styles.chevron}
-        />
+        {!isNarrow && (
+          <Icon
+            name="chevron-forward"
+            size={18}
+            color="muted"
+            style={styles.chevron}
+          />
+        )}
       </Touchable>
     </Card>
   );
@@ -127,13 +137,19 @@ export default function AnalysisCard({
 const styles = StyleSheet.create({
   row: {minHeight: 66, flexDirection: 'row'},
   categoryColumn: {width: 54, alignItems: 'center', justifyContent: 'center'},
+  categoryBanner: {
+    alignItems: 'flex-start',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'flex-start',
     justifyContent: 'center',
-    paddingVertical: SPACING.md,
-    paddingStart: SPACING.md,
+    padding: SPACING.md,
   },
+  text: {maxWidth: '100%'},
   detail: {maxWidth: '100%', marginTop: 6},
-  chevron: {alignSelf: 'center', marginHorizontal: 10},
+  chevron: {alignSelf: 'center', marginEnd: SPACING.sm},
 });

@@ -1,7 +1,7 @@
 import {RESULT_CATEGORIES} from '@klarvo/contract';
 import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {listMonths} from '../../domain/history/months';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useAnalysisStore} from '../../hooks/useStores';
@@ -36,7 +36,12 @@ function FilterBar({category, month, hasOpenDeadline, onChange}) {
   }));
 
   return (
-    <View style={styles.bar}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.chips}>
       <SelectFilter
         title={t('history.filter.category')}
         options={[
@@ -67,12 +72,14 @@ function FilterBar({category, month, hasOpenDeadline, onChange}) {
         isActive={hasOpenDeadline}
         onPress={() => onChange({hasOpenDeadline: !hasOpenDeadline})}
       />
-    </View>
+    </ScrollView>
   );
 }
 
 export default memo(FilterBar);
 
 const styles = StyleSheet.create({
-  bar: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
+  // The chips scroll to the screen's edges, past the list header's padding.
+  bar: {marginHorizontal: -SPACING.lg},
+  chips: {gap: SPACING.sm, paddingHorizontal: SPACING.lg},
 });

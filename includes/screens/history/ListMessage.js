@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import {useWindowConstraints} from '../../components/useWindowConstraints';
 import {SPACING} from '../../styles/theme';
 
 // The header and the message fill about this much of the window.
@@ -23,6 +24,8 @@ export default function ListMessage({
   ...emptyStateProps
 }) {
   const {height} = useWindowDimensions();
+  const {isNarrow} = useWindowConstraints();
+  const paddingHorizontal = isNarrow ? SPACING.lg : SPACING.xxl;
   const paddingTop = Math.max(0, height - OCCUPIED_HEIGHT) * topPaddingRatio;
 
   useEffect(() => {
@@ -30,7 +33,7 @@ export default function ListMessage({
   }, [title]);
 
   return (
-    <View style={[styles.container, {paddingTop}]}>
+    <View style={{paddingTop, paddingHorizontal}}>
       <EmptyState title={title} {...emptyStateProps}>
         <Button style={styles.action} {...action} />
       </EmptyState>
@@ -39,6 +42,5 @@ export default function ListMessage({
 }
 
 const styles = StyleSheet.create({
-  container: {paddingHorizontal: SPACING.xxl},
   action: {maxWidth: '100%', marginTop: SPACING.md},
 });

@@ -4,6 +4,7 @@ import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import {useTheme} from '../../hooks/useTheme';
 import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../styles/theme';
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 
 export default function CaptureAction({icon, label, isOn, ...touchableProps}) {
   const {colors} = useTheme();
@@ -21,7 +22,7 @@ export default function CaptureAction({icon, label, isOn, ...touchableProps}) {
       <AppText
         variant="iconLabel"
         color="onGradient"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         style={styles.label}>
         {label}
       </AppText>

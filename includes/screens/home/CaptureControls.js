@@ -1,18 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useWindowConstraints} from '../../components/useWindowConstraints';
 import {SPACING} from '../../styles/theme';
 import CaptureAction from './CaptureAction';
 import ShutterButton from './ShutterButton';
 import WideCaptureAction from './WideCaptureAction';
 
-// On a narrower screen or with larger text, five columns would break their labels inside words.
-const MIN_WIDTH_FOR_SINGLE_ROW = 360;
-
 /** `camera` comes from `useCameraSession` and `capture` from `useCapture`. */
 export default function CaptureControls({camera, capture, onScan}) {
   const {t} = useTranslation();
-  const {width, fontScale} = useWindowDimensions();
-  const isSingleRow = width / fontScale >= MIN_WIDTH_FOR_SINGLE_ROW;
+  // In a narrow window, five columns would break their labels inside words.
+  const isSingleRow = !useWindowConstraints().isNarrow;
   const importProps = {
     icon: 'document-attach-outline',
     label: t('home.importPdf'),

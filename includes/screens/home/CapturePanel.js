@@ -4,29 +4,38 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import GradientBackground from '../../components/GradientBackground';
 import Icon from '../../components/Icon';
+import {useWindowConstraints} from '../../components/useWindowConstraints';
+import {useFooterLayoutHandler} from '../../hooks/flashMessages';
 import {RADIUS, SPACING} from '../../styles/theme';
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 import CategoryChips from './CategoryChips';
 
 /** `children` are the shutter and the actions beside it. */
 export default function CapturePanel({category, onCategoryChange, children}) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const {isExtraNarrow} = useWindowConstraints();
+  const handleLayout = useFooterLayoutHandler();
 
   return (
-    <View style={[styles.panel, {paddingBottom: insets.bottom + SPACING.sm}]}>
+    <View
+      onLayout={handleLayout}
+      style={[styles.panel, {paddingBottom: insets.bottom + SPACING.sm}]}>
       <GradientBackground />
       <CategoryChips value={category} onChange={onCategoryChange} />
       {children}
-      <View style={styles.privacyNote}>
-        <Icon name="lock-closed-outline" size={14} color="onGradientMuted" />
-        <AppText
-          variant="caption"
-          color="onGradientMuted"
-          maxFontSizeMultiplier={1.5}
-          style={styles.privacyText}>
-          {t('home.privacyNote')}
-        </AppText>
-      </View>
+      {!isExtraNarrow && (
+        <View style={styles.privacyNote}>
+          <Icon name="lock-closed-outline" size={14} color="onGradientMuted" />
+          <AppText
+            variant="caption"
+            color="onGradientMuted"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            style={styles.privacyText}>
+            {t('home.privacyNote')}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }

@@ -7,6 +7,7 @@ import Touchable from '../../components/Touchable';
 import {useTheme} from '../../hooks/useTheme';
 import {CATEGORY_ICONS} from '../../styles/categoryIcons';
 import {RADIUS, SPACING} from '../../styles/theme';
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 
 export default function CategoryChips({value, onChange}) {
   const {t} = useTranslation();
@@ -38,7 +39,10 @@ export default function CategoryChips({value, onChange}) {
                 size={17}
                 color={foreground}
               />
-              <AppText variant="label" color={foreground}>
+              <AppText
+                variant="label"
+                color={foreground}
+                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
                 {t(`category.${category}`)}
               </AppText>
             </View>

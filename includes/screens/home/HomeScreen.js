@@ -44,7 +44,10 @@ export default function HomeScreen({navigation}) {
             onRetry={camera.restartCamera}
           />
         )}
-        <PendingScanList onAnalyze={capture.analyzeScan} />
+        <PendingScanList
+          hasViewfinder={camera.status === 'available'}
+          onAnalyze={capture.analyzeScan}
+        />
       </View>
       <CapturePanel category={category} onCategoryChange={setCategory}>
         <CaptureControls

@@ -1,23 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {displayName} from '../../../app.json';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import Touchable from '../../components/Touchable';
+import {useWindowConstraints} from '../../components/useWindowConstraints';
 import {useTheme} from '../../hooks/useTheme';
 import {RADIUS, SPACING} from '../../styles/theme';
-
-const MIN_WIDTH_FOR_HISTORY_LABEL = 360;
 
 export default function HomeToolbar() {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const {width, fontScale} = useWindowDimensions();
+  const {isNarrow} = useWindowConstraints();
   const buttonStyle = {backgroundColor: colors.onGradientTint};
 
   return (
@@ -37,7 +36,7 @@ export default function HomeToolbar() {
         onPress={() => navigation.navigate('History')}
         style={[styles.historyButton, buttonStyle]}>
         <Icon name="time-outline" color="onGradient" />
-        {width / fontScale >= MIN_WIDTH_FOR_HISTORY_LABEL && (
+        {!isNarrow && (
           <AppText
             variant="label"
             color="onGradient"

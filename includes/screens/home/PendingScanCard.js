@@ -1,25 +1,25 @@
 import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ConfirmationSheet from '../../components/ConfirmationSheet';
 import IconButton from '../../components/IconButton';
 import IconTile from '../../components/IconTile';
+import {useWindowConstraints} from '../../components/useWindowConstraints';
 import {showErrorMessage} from '../../hooks/flashMessages';
 import {useFormatters} from '../../hooks/useFormatters';
 import {usePdfActions} from '../../hooks/usePdfActions';
 import {usePendingScanStore} from '../../hooks/useStores';
 import {SPACING} from '../../styles/theme';
-
-const MIN_WIDTH_FOR_ICON = 360;
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 
 export default function PendingScanCard({scan, onAnalyze}) {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
-  const {width, fontScale} = useWindowDimensions();
+  const {isNarrow} = useWindowConstraints();
   const discardPendingScan = usePendingScanStore(
     state => state.discardPendingScan,
   );
@@ -41,14 +41,18 @@ export default function PendingScanCard({scan, onAnalyze}) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        {width / fontScale >= MIN_WIDTH_FOR_ICON && (
-          <IconTile icon="scan-outline" />
-        )}
+        {!isNarrow && <IconTile icon="scan-outline" />}
         <View style={styles.text}>
-          <AppText role="heading" variant="bodyStrong">
+          <AppText
+            role="heading"
+            variant="bodyStrong"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
             {t('pendingScan.title')}
           </AppText>
-          <AppText variant="caption" color="muted">
+          <AppText
+            variant="caption"
+            color="muted"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
             {t('pendingScan.description', {
               count: scan.pageCount,
               date: formatDate(scan.createdAt),
@@ -67,13 +71,13 @@ export default function PendingScanCard({scan, onAnalyze}) {
       <View style={styles.actions}>
         <Button
           variant="secondary"
-          icon="download-outline"
+          icon={isNarrow ? undefined : 'download-outline'}
           label={t('pendingScan.save')}
           onPress={sharePdf}
           style={styles.button}
         />
         <Button
-          icon="sparkles"
+          icon={isNarrow ? undefined : 'sparkles'}
           label={t('pendingScan.analyze')}
           onPress={onAnalyze}
           style={styles.button}

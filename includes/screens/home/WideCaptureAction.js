@@ -4,6 +4,7 @@ import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import {useTheme} from '../../hooks/useTheme';
 import {RADIUS, SPACING} from '../../styles/theme';
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 
 /** A capture action with its label beside the icon, for a row of its own. */
 export default function WideCaptureAction({icon, label, ...touchableProps}) {
@@ -18,7 +19,7 @@ export default function WideCaptureAction({icon, label, ...touchableProps}) {
       <AppText
         variant="iconLabel"
         color="onGradient"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         style={styles.label}>
         {label}
       </AppText>

@@ -10,6 +10,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import {usePdfActions} from '../../hooks/usePdfActions';
 import {useServices} from '../../hooks/useServices';
 import {useTheme} from '../../hooks/useTheme';
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 
 export default function PdfViewerScreen({navigation, route}) {
   const {pdfPath, title, sourceType} = route.params;
@@ -39,7 +40,10 @@ export default function PdfViewerScreen({navigation, route}) {
         title={t(
           sourceType === 'scan' ? 'pdfViewer.scanTitle' : 'pdfViewer.title',
         )}>
-        <AppText variant="caption" color="onGradientMuted">
+        <AppText
+          variant="caption"
+          color="onGradientMuted"
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {pagePosition
             ? t('pdfViewer.pagePosition', pagePosition)
             : t('pdfViewer.loading')}

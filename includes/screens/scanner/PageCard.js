@@ -7,6 +7,7 @@ import Touchable from '../../components/Touchable';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useTheme} from '../../hooks/useTheme';
 import {RADIUS, SPACING} from '../../styles/theme';
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 
 export default function PageCard({
   uri,
@@ -43,7 +44,10 @@ export default function PageCard({
           style={styles.image}
         />
         <View style={[styles.badge, {backgroundColor: colors.primary}]}>
-          <AppText variant="captionStrong" color="onPrimary">
+          <AppText
+            variant="captionStrong"
+            color="onPrimary"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
             {formatNumber(pageNumber)}
           </AppText>
         </View>

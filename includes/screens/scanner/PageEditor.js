@@ -4,6 +4,7 @@ import Button from '../../components/Button';
 import ConfirmationSheet from '../../components/ConfirmationSheet';
 import Notice from '../../components/Notice';
 import ScreenFooter from '../../components/ScreenFooter';
+import {useWindowConstraints} from '../../components/useWindowConstraints';
 import {MAX_PDF_PAGE_COUNT} from '../../domain/pdfFiles';
 import PageGrid from './PageGrid';
 import PageSheet from './PageSheet';
@@ -17,6 +18,17 @@ export default function PageEditor({session}) {
   const [sheetName, setSheetName] = useState(null);
   const pageNumber = selectedIndex + 1;
   const excessPageCount = pageUris.length - MAX_PDF_PAGE_COUNT;
+  // With large text, a notice in the footer would leave no room for the pages.
+  const isNoticeInGrid = useWindowConstraints().isExtraNarrow;
+  const limitNotice = excessPageCount > 0 && (
+    <Notice
+      tone="warning"
+      message={t('scanner.tooManyPages', {
+        count: excessPageCount,
+        maxPageCount: MAX_PDF_PAGE_COUNT,
+      })}
+    />
+  );
 
   function openSheet(name, pageIndex) {
     setSelectedIndex(pageIndex);
@@ -34,6 +46,7 @@ export default function PageEditor({session}) {
   return (
     <>
       <PageGrid
+        header={isNoticeInGrid && limitNotice}
         pageUris={pageUris}
         disabled={status !== 'editing'}
         onAdd={session.scanPages}
@@ -42,15 +55,7 @@ export default function PageEditor({session}) {
         onDelete={pageIndex => openSheet('delete', pageIndex)}
       />
       <ScreenFooter>
-        {excessPageCount > 0 && (
-          <Notice
-            tone="warning"
-            message={t('scanner.tooManyPages', {
-              count: excessPageCount,
-              maxPageCount: MAX_PDF_PAGE_COUNT,
-            })}
-          />
-        )}
+        {!isNoticeInGrid && limitNotice}
         <Button
           label={t(status === 'saving' ? 'scanner.saving' : 'scanner.done')}
           isBusy={status === 'saving'}

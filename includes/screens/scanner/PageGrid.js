@@ -6,12 +6,14 @@ import Touchable from '../../components/Touchable';
 import {MAX_PDF_PAGE_COUNT} from '../../domain/pdfFiles';
 import {useTheme} from '../../hooks/useTheme';
 import {RADIUS, SPACING} from '../../styles/theme';
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 import PageCard from './PageCard';
 
 // Below this width, the three buttons of each card need the space of the margin.
 const MIN_WIDTH_FOR_MARGIN = 340;
 
 export default function PageGrid({
+  header,
   pageUris,
   disabled,
   onAdd,
@@ -29,6 +31,7 @@ export default function PageGrid({
         styles.grid,
         width >= MIN_WIDTH_FOR_MARGIN && styles.margin,
       ]}>
+      {header && <View style={styles.header}>{header}</View>}
       {pageUris.map((uri, index) => (
         <View key={uri} style={styles.cell}>
           <PageCard
@@ -53,7 +56,11 @@ export default function PageGrid({
               {borderColor: colors.illustrationStroke},
             ]}>
             <Icon name="add-circle-outline" size={36} />
-            <AppText variant="bodyStrong" color="primary" style={styles.label}>
+            <AppText
+              variant="bodyStrong"
+              color="primary"
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+              style={styles.label}>
               {t('scanner.addPage')}
             </AppText>
           </Touchable>
@@ -66,6 +73,7 @@ export default function PageGrid({
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 10},
   margin: {paddingHorizontal: 10},
+  header: {width: '100%', padding: 6},
   cell: {width: '50%', padding: 6},
   addButton: {
     flexGrow: 1,

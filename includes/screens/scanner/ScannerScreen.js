@@ -9,6 +9,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import {useLeaveConfirmation} from '../../hooks/useLeaveConfirmation';
 import {useOwnRoute} from '../../hooks/useOwnRoute';
 import {useScanSession} from '../../hooks/useScanSession';
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 import PageEditor from './PageEditor';
 
 export default function ScannerScreen({route}) {
@@ -68,7 +69,10 @@ export default function ScannerScreen({route}) {
   return (
     <>
       <ScreenHeader title={t('home.scan')}>
-        <AppText variant="caption" color="onGradientMuted">
+        <AppText
+          variant="caption"
+          color="onGradientMuted"
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {pageCount > 0
             ? t('scanner.summary', {count: pageCount})
             : t('scanner.opening')}

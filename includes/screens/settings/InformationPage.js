@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import IconTile from '../../components/IconTile';
+import {useWindowConstraints} from '../../components/useWindowConstraints';
 import {SPACING} from '../../styles/theme';
 import SettingsPage from './SettingsPage';
 
@@ -13,6 +14,7 @@ import SettingsPage from './SettingsPage';
  */
 export default function InformationPage({pageKey, icon, sections}) {
   const {t} = useTranslation();
+  const {isExtraNarrow} = useWindowConstraints();
 
   return (
     <SettingsPage title={t(`${pageKey}.title`)}>
@@ -25,7 +27,9 @@ export default function InformationPage({pageKey, icon, sections}) {
       {sections.map(section => (
         <Card key={section.key}>
           <View style={styles.header}>
-            <IconTile icon={section.icon} tone={section.tone} />
+            {!isExtraNarrow && (
+              <IconTile icon={section.icon} tone={section.tone} />
+            )}
             <AppText role="heading" variant="subheading" style={styles.title}>
               {t(`${pageKey}.${section.key}.title`)}
             </AppText>

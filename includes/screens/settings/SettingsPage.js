@@ -1,12 +1,11 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import ScreenFooter from '../../components/ScreenFooter';
 import ScreenHeader from '../../components/ScreenHeader';
-import {useTheme} from '../../hooks/useTheme';
 import {SPACING} from '../../styles/theme';
 
 /** A header above scrolling `children`. `footer` stays fixed below them. */
 export default function SettingsPage({title, footer, children}) {
-  const {colors} = useTheme();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
 
   return (
@@ -16,24 +15,11 @@ export default function SettingsPage({title, footer, children}) {
         contentContainerStyle={[styles.content, !footer && {paddingBottom}]}>
         {children}
       </ScrollView>
-      {footer && (
-        <View
-          style={[
-            styles.footer,
-            {
-              paddingBottom,
-              backgroundColor: colors.surface,
-              borderColor: colors.border,
-            },
-          ]}>
-          {footer}
-        </View>
-      )}
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   content: {flexGrow: 1, padding: SPACING.lg, gap: SPACING.lg},
-  footer: {padding: SPACING.lg, borderTopWidth: 1},
 });

@@ -86,5 +86,9 @@ export default function VoiceScreen({navigation}) {
 }
 
 const styles = StyleSheet.create({
-  centered: {flexGrow: 1, justifyContent: 'center', padding: SPACING.md},
+  centered: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: SPACING.md,
+  },
 });
