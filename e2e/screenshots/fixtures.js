@@ -1,6 +1,7 @@
 import {test as baseTest, expect} from '@playwright/test';
 import {createI18n} from '../../includes/locales';
 import {getByVisibleText, openApp, pressButton} from '../support/app';
+import {listLayoutProblems} from '../support/layoutProblems';
 import {simulateTextScale} from '../support/textScale';
 
 const ANIMATION_DURATION_MS = 900;
@@ -44,6 +45,9 @@ export const test = baseTest.extend({
     async function capture(name) {
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({path: `screenshots/${project.name}/${name}.png`});
+      for (const problem of await listLayoutProblems(page)) {
+        console.warn(`${project.name}/${name}: ${problem}`);
+      }
     }
 
     async function captureFullHeight(name) {

@@ -43,6 +43,8 @@ test('History', async ({app, page}) => {
     getTextDirection(app.language),
   );
   await app.capture('history-swiped');
+  await app.press('common.delete');
+  await app.capture('history-delete');
 });
 
 test('History search', async ({app, page}) => {

@@ -29,6 +29,7 @@ test('Scanner without pages', async ({app, page}) => {
   await app.open();
   await app.press('home.scan');
   await app.press('scanner.deletePage', {pageNumber: 1});
+  await app.capture('scanner-delete-page');
   await app.press('common.delete');
   await app.capture('scanner-empty');
   await page.evaluate(() => {
