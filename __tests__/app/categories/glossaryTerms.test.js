@@ -18,6 +18,36 @@ it('highlights a term in a list', async () => {
   expect(screen.getByRole('link', {name: 'birch'})).toBeOnTheScreen();
 });
 
+it('opens the definition of a term in the title', async () => {
+  await openResult('payment-reminder', {
+    reply: {
+      glossaryTerms: [{term: 'overdue', definition: 'Not paid in time.'}],
+    },
+  });
+
+  await pressControl('link', 'overdue');
+
+  expect(screen.getByText('Not paid in time.')).toBeOnTheScreen();
+});
+
+it('highlights a term in the suggested reply', async () => {
+  await openResult('payment-reminder', {
+    reply: {
+      glossaryTerms: [{term: 'Kundennummer', definition: 'Your number.'}],
+    },
+  });
+
+  expect(screen.getByRole('link', {name: 'Kundennummer'})).toBeOnTheScreen();
+});
+
+it("highlights a term in a deadline's quote", async () => {
+  await openResult('notice', {
+    reply: {glossaryTerms: [{term: 'Bekanntgabe', definition: 'Delivery.'}]},
+  });
+
+  expect(screen.getByRole('link', {name: 'Bekanntgabe'})).toBeOnTheScreen();
+});
+
 it('opens the definition of a term that occurs in no text', async () => {
   await openResult('parcel', {
     reply: {glossaryTerms: [{term: 'Leitcode', definition: 'A routing code.'}]},

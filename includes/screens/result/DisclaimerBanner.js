@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import StatusLabel from '../../components/StatusLabel';
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
 import {getDisclaimer} from '../../domain/disclaimers';
 import {useTheme} from '../../hooks/useTheme';
 import {SPACING} from '../../styles/theme';
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 
 export default function DisclaimerBanner({category}) {
   const {t} = useTranslation();
@@ -15,15 +17,25 @@ export default function DisclaimerBanner({category}) {
   }
   return (
     <View style={[styles.banner, {backgroundColor: colors.primaryTint}]}>
-      <StatusLabel
-        icon="information-circle-outline"
+      <Icon name="information-circle-outline" size={18} />
+      <AppText
+        variant="caption"
         color="primary"
-        label={disclaimer}
-      />
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        style={styles.text}>
+        {disclaimer}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  text: {flex: 1},
 });

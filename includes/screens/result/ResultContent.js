@@ -11,6 +11,8 @@ import {SPACING} from '../../styles/theme';
 import ActionBar from './actions/ActionBar';
 import CategoryBody from './categories/CategoryBody';
 import DisclaimerBanner from './DisclaimerBanner';
+import GlossaryProvider from './glossary/GlossaryProvider';
+import TermsCard from './glossary/TermsCard';
 import CoverageNotice from './pdf/CoverageNotice';
 import PdfCard from './pdf/PdfCard';
 import ResultHeader from './ResultHeader';
@@ -35,14 +37,17 @@ export default function ResultContent({analysis}) {
         scrollOffset={scrollOffset}
         onDelete={() => setIsConfirmingDeletion(true)}
       />
-      <Animated.ScrollView bounces={false} onScroll={handleScroll}>
-        <ResultHeader />
-        <View style={styles.body}>
-          <CoverageNotice />
-          <CategoryBody />
-          <PdfCard />
-        </View>
-      </Animated.ScrollView>
+      <GlossaryProvider>
+        <Animated.ScrollView bounces={false} onScroll={handleScroll}>
+          <ResultHeader />
+          <View style={styles.body}>
+            <CoverageNotice />
+            <CategoryBody />
+            <TermsCard />
+            <PdfCard />
+          </View>
+        </Animated.ScrollView>
+      </GlossaryProvider>
       <DisclaimerBanner category={analysis.category} />
       <ActionBar />
       <DeleteAnalysisSheet

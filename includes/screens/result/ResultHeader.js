@@ -10,6 +10,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {ThemeContext} from '../../hooks/useTheme';
 import {CATEGORY_ICONS} from '../../styles/categoryIcons';
 import {LIGHT_THEME, SPACING} from '../../styles/theme';
+import ResultText from './components/ResultText';
 import {TOOLBAR_HEIGHT} from './ResultToolbar';
 import {useResult} from './useResult';
 
@@ -36,14 +37,14 @@ export default function ResultHeader() {
           label={describeCategory(reply.details, t)}
         />
       </ThemeContext>
-      <AppText
+      <ResultText
         role="heading"
         variant="title"
         color="onGradient"
-        language={analysis.language}
+        insetWidth={2 * SPACING.lg}
         style={styles.title}>
         {analysis.title}
-      </AppText>
+      </ResultText>
       <AppText variant="caption" color="onGradientMuted">
         {joinLabels([sender, createdAt], t)}
       </AppText>

@@ -7,6 +7,7 @@ import BackButton from '../../components/BackButton';
 import GradientBackground from '../../components/GradientBackground';
 import IconButton from '../../components/IconButton';
 import {SPACING} from '../../styles/theme';
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 import {useResult} from './useResult';
 
 export const TOOLBAR_HEIGHT = 56;
@@ -45,6 +46,7 @@ export default function ResultToolbar({scrollOffset, onDelete}) {
           variant="subheading"
           color="onGradient"
           language={analysis.language}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           numberOfLines={1}>
           {analysis.title}
         </AppText>

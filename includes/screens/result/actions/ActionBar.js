@@ -9,7 +9,7 @@ import {useResult} from '../useResult';
 import ActionButton from './ActionButton';
 import ReadAloudButton from './ReadAloudButton';
 
-/** One row, which wraps after Read aloud when long labels or large text do not fit. */
+/** One row, which wraps after Read aloud only when long labels meet large text. */
 export default function ActionBar() {
   const {t} = useTranslation();
   const {analysis} = useResult();
@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     rowGap: SPACING.sm,
     paddingHorizontal: SPACING.sm,
   },
-  actions: {flexDirection: 'row', flexGrow: 4, flexShrink: 1},
+  actions: {flexDirection: 'row', flexGrow: 3, flexShrink: 1},
 });

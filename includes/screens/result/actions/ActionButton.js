@@ -3,7 +3,9 @@ import {ActivityIndicator} from 'react-native-paper';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
-import {SPACING} from '../../../styles/theme';
+import {useTheme} from '../../../hooks/useTheme';
+import {RADIUS, SPACING} from '../../../styles/theme';
+import {MAX_FIXED_FONT_SCALE} from '../../../styles/typography';
 
 const ICON_SIZE = 24;
 
@@ -11,26 +13,31 @@ const ICON_SIZE = 24;
 export default function ActionButton({
   icon,
   label,
+  isPrimary = false,
   isBusy = false,
   ...touchableProps
 }) {
+  const {colors} = useTheme();
+  const color = isPrimary ? 'onPrimary' : 'primary';
+
   return (
     <Touchable
+      aria-label={label}
       aria-busy={isBusy}
       disabled={isBusy}
-      style={styles.button}
+      style={[styles.button, isPrimary && {backgroundColor: colors.primary}]}
       {...touchableProps}>
       <View aria-hidden style={styles.icon}>
         {isBusy ? (
           <ActivityIndicator size={20} />
         ) : (
-          <Icon name={icon} size={ICON_SIZE} />
+          <Icon name={icon} size={ICON_SIZE} color={color} />
         )}
       </View>
       <AppText
         variant="iconLabel"
-        color="primary"
-        maxFontSizeMultiplier={1.5}
+        color={color}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         style={styles.label}>
         {label}
       </AppText>
@@ -44,8 +51,8 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
-    paddingHorizontal: SPACING.xs,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.button,
   },
   icon: {height: ICON_SIZE + SPACING.xs, justifyContent: 'center'},
   label: {alignSelf: 'stretch', textAlign: 'center'},

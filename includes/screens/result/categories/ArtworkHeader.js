@@ -1,17 +1,28 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTone} from '../../../hooks/useTheme';
 import {SPACING} from '../../../styles/theme';
+import {
+  CARD_INSET_WIDTH,
+  estimateLongestWordWidth,
+} from '../components/textWidth';
 import {useResult} from '../useResult';
 
-// Below this window width, divided by the font scale, words would break beside the artwork.
-const MIN_ROW_LAYOUT_WIDTH = 300;
+// The widest artwork, with the gap beside it.
+const ARTWORK_COLUMN_WIDTH = 124;
+const MIN_CONTENT_WIDTH = 120;
 
-/** The tinted top of a card: `children` beside `artwork`, or below it when space is short. */
-export default function ArtworkHeader({artwork, children}) {
+/** The tinted top of a card: `children` beside `artwork`, or below it when their heading, `name`, would break inside a word. */
+export default function ArtworkHeader({name, artwork, children}) {
   const {analysis} = useResult();
   const {tint} = useTone(analysis.category);
   const {width, fontScale} = useWindowDimensions();
-  const isRow = width / fontScale >= MIN_ROW_LAYOUT_WIDTH;
+  const wordWidth = estimateLongestWordWidth(name, {
+    variant: 'heading',
+    language: analysis.language,
+  });
+  const isRow =
+    Math.max(wordWidth, MIN_CONTENT_WIDTH) * fontScale <=
+    width - CARD_INSET_WIDTH - ARTWORK_COLUMN_WIDTH;
 
   return (
     <View style={[styles.header, isRow && styles.row, {backgroundColor: tint}]}>

@@ -1,6 +1,4 @@
 import DocumentBody from '../document/DocumentBody';
-import GlossaryProvider from '../glossary/GlossaryProvider';
-import TermsCard from '../glossary/TermsCard';
 import {useResult} from '../useResult';
 import LandmarkBody from './landmark/LandmarkBody';
 import MedicineBody from './medicine/MedicineBody';
@@ -25,10 +23,5 @@ export default function CategoryBody() {
   const {analysis} = useResult();
   const Body = BODY_BY_CATEGORY[analysis.category];
 
-  return (
-    <GlossaryProvider>
-      <Body />
-      <TermsCard />
-    </GlossaryProvider>
-  );
+  return <Body />;
 }

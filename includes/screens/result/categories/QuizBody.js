@@ -9,9 +9,9 @@ import {
 } from '../../../domain/confidence';
 import {useTheme, useTone} from '../../../hooks/useTheme';
 import {SPACING} from '../../../styles/theme';
-import ResultText from '../ResultText';
+import ResultText from '../components/ResultText';
+import TextCard from '../components/TextCard';
 import {useResult} from '../useResult';
-import TextCard from './TextCard';
 
 const BADGE_BY_CONFIDENCE = {
   likely: {tone: 'success', icon: 'checkmark-circle'},

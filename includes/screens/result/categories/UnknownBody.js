@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {useLanguage} from '../../../hooks/useLanguage';
-import SummaryCard from '../SummaryCard';
+import ResultText from '../components/ResultText';
+import SummaryCard from '../components/SummaryCard';
+import TextCard from '../components/TextCard';
 import {useResult} from '../useResult';
 import RetakeCard from './RetakeCard';
-import TextCard from './TextCard';
 
 export default function UnknownBody() {
   const {t} = useTranslation();
@@ -22,7 +23,11 @@ export default function UnknownBody() {
           icon="eye-off-outline"
           title={t('unknownResult.retakeTitle')}
           message={
-            hasUsableAdvice ? explanation : t('unknownResult.retakeAdvice')
+            hasUsableAdvice ? (
+              <ResultText color="muted">{explanation}</ResultText>
+            ) : (
+              t('unknownResult.retakeAdvice')
+            )
           }
         />
       ) : (

@@ -5,8 +5,9 @@ import {
   describeMainAmount,
 } from '../../../domain/document/documentText';
 import {useFormatters} from '../../../hooks/useFormatters';
-import ResultText from '../ResultText';
-import PageValue from './PageValue';
+import FittedText from '../components/FittedText';
+import ResultText from '../components/ResultText';
+import VerifiedValue from '../components/VerifiedValue';
 
 export default function AmountFigure({facts, hasLabel = false, style}) {
   const {t} = useTranslation();
@@ -14,16 +15,16 @@ export default function AmountFigure({facts, hasLabel = false, style}) {
   const {amount, payment} = facts;
 
   return (
-    <PageValue verification={amount.verification} style={style}>
+    <VerifiedValue verification={amount.verification} style={style}>
       <AppText variant="caption" color="muted">
         {describeAmountHeading(facts, t)}
       </AppText>
-      <AppText
+      <FittedText
         variant="figure"
         color={payment.method === 'refund' ? 'success' : 'text'}>
         {describeMainAmount(facts, formatters)}
-      </AppText>
+      </FittedText>
       {hasLabel && <ResultText>{amount.label}</ResultText>}
-    </PageValue>
+    </VerifiedValue>
   );
 }

@@ -8,8 +8,9 @@ import {
 } from '../../../domain/deadlines/deadlineText';
 import {isVerified, UNAVAILABLE} from '../../../domain/verification';
 import {useFormatters} from '../../../hooks/useFormatters';
-import ResultText from '../ResultText';
-import PageValue from './PageValue';
+import FittedText from '../components/FittedText';
+import ResultText from '../components/ResultText';
+import VerifiedValue from '../components/VerifiedValue';
 
 const COLOR_BY_STATE = {expired: 'danger', dismissed: 'success'};
 
@@ -28,7 +29,7 @@ export default function DeadlineFigure({
   const hasMark = isVerified(verification) || needsComparison;
 
   return (
-    <PageValue
+    <VerifiedValue
       verification={hasMark ? verification : UNAVAILABLE}
       style={style}>
       <AppText
@@ -37,11 +38,11 @@ export default function DeadlineFigure({
         {describeTimeLeft(deadline, now, t)}
       </AppText>
       {dueDate && (
-        <AppText
+        <FittedText
           variant="figure"
           color={state === 'dismissed' ? 'muted' : 'text'}>
           {dueDate}
-        </AppText>
+        </FittedText>
       )}
       {hasLabel && <ResultText>{deadline.label}</ResultText>}
       {origin && (
@@ -51,6 +52,6 @@ export default function DeadlineFigure({
           label={origin}
         />
       )}
-    </PageValue>
+    </VerifiedValue>
   );
 }

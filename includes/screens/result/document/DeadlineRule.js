@@ -6,15 +6,19 @@ import {getLanguageCode} from '../../../domain/languages';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useTheme} from '../../../hooks/useTheme';
 import {RADIUS, SPACING} from '../../../styles/theme';
+import ResultText from '../components/ResultText';
 import {useResult} from '../useResult';
 
 /** The period as the letter words it, and the steps from it to the due date. */
 export default function DeadlineRule({deadline}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const formatters = useFormatters();
+  const {formatDate} = useFormatters();
   const {reply} = useResult();
-  const steps = describeCalculationSteps(deadline, t, formatters);
+  // Each date starts a line, so that it does not wrap and the dates align.
+  const steps = describeCalculationSteps(deadline, t, {
+    formatDate: (date, style) => `\n${formatDate(date, style)}`,
+  });
 
   return (
     <View
@@ -23,16 +27,16 @@ export default function DeadlineRule({deadline}) {
         styles.rule,
         {backgroundColor: colors.background, borderColor: colors.border},
       ]}>
-      <AppText
-        variant="caption"
+      <ResultText
+        variant="detail"
         color="muted"
         language={getLanguageCode(reply.details.documentLanguage)}>
         {t('calculation.quote', {quote: deadline.quote})}
-      </AppText>
+      </ResultText>
       {steps.map((step, index) => (
         <AppText
           key={step}
-          variant={index === steps.length - 1 ? 'captionStrong' : 'caption'}>
+          variant={index === steps.length - 1 ? 'label' : 'detail'}>
           {step}
         </AppText>
       ))}
@@ -43,7 +47,7 @@ export default function DeadlineRule({deadline}) {
 const styles = StyleSheet.create({
   rule: {
     alignItems: 'flex-start',
-    gap: SPACING.xs,
+    gap: SPACING.sm,
     padding: SPACING.md,
     borderWidth: 1,
     borderRadius: RADIUS.small,

@@ -1,10 +1,12 @@
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Divider} from 'react-native-paper';
 import Card from '../../../components/Card';
 import Notice from '../../../components/Notice';
 import {sortByDueDate} from '../../../domain/deadlines/sortOrder';
 import {describePaymentInstruction} from '../../../domain/document/documentText';
+import {SPACING} from '../../../styles/theme';
 import AmountFigure from './AmountFigure';
 import DeadlineDetails from './DeadlineDetails';
 import DeadlineFigure from './DeadlineFigure';
@@ -54,7 +56,7 @@ export default function KeyFactsCard({facts, now}) {
       {instruction && <Notice message={instruction} />}
       {deadlines.map((deadline, index) => (
         <Fragment key={deadline.id}>
-          {(hasPayment || index > 0) && <Divider bold />}
+          {(hasPayment || index > 0) && <Divider bold style={styles.divider} />}
           <DeadlineFigure deadline={deadline} now={now} hasLabel />
           <DeadlineDetails deadline={deadline} now={now} />
         </Fragment>
@@ -63,3 +65,7 @@ export default function KeyFactsCard({facts, now}) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  divider: {marginHorizontal: -SPACING.lg},
+});

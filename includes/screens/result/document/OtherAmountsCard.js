@@ -1,13 +1,11 @@
-import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Divider} from 'react-native-paper';
-import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
+import RowGroup from '../../../components/RowGroup';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {SPACING} from '../../../styles/theme';
-import ResultText from '../ResultText';
-import PageValue from './PageValue';
+import FittedText from '../components/FittedText';
+import ResultText from '../components/ResultText';
+import VerifiedValue from '../components/VerifiedValue';
 
 export default function OtherAmountsCard({amounts}) {
   const {t} = useTranslation();
@@ -17,27 +15,29 @@ export default function OtherAmountsCard({amounts}) {
     return null;
   }
   return (
-    <Card title={t('payment.otherAmounts')}>
+    <RowGroup title={t('payment.otherAmounts')}>
       {amounts.map((amount, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Divider bold />}
-          <PageValue verification={amount.verification}>
-            <View style={styles.row}>
-              <ResultText style={styles.label}>{amount.label}</ResultText>
-              <AppText variant="bodyStrong">{formatAmount(amount)}</AppText>
-            </View>
-          </PageValue>
-        </Fragment>
+        <VerifiedValue
+          key={index}
+          verification={amount.verification}
+          style={styles.amount}>
+          <View style={styles.row}>
+            <ResultText style={styles.label}>{amount.label}</ResultText>
+            <FittedText variant="bodyStrong">{formatAmount(amount)}</FittedText>
+          </View>
+        </VerifiedValue>
       ))}
-    </Card>
+    </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
+  amount: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
   row: {
     alignSelf: 'stretch',
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },

@@ -1,51 +1,20 @@
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Divider} from 'react-native-paper';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
-import IconButton from '../../../components/IconButton';
-import StatusLabel from '../../../components/StatusLabel';
 import {
   describePaymentDetails,
   describePaymentInstruction,
 } from '../../../domain/document/documentText';
 import {useTextActions} from '../../../hooks/useTextActions';
 import {SPACING} from '../../../styles/theme';
-import PageValue from './PageValue';
-
-function PaymentDetailRow({detail}) {
-  const {t} = useTranslation();
-  const {copyText} = useTextActions();
-
-  return (
-    <View style={styles.row}>
-      <PageValue verification={detail.verification} style={styles.value}>
-        <AppText variant="caption" color="muted">
-          {detail.label}
-        </AppText>
-        {/* Right-to-left text would reverse the order of the digit groups. */}
-        <AppText variant="bodyStrong" language="en">
-          {detail.text}
-        </AppText>
-        {detail.error && (
-          <StatusLabel icon="warning" color="danger" label={detail.error} />
-        )}
-      </PageValue>
-      {detail.isCopyable && (
-        <IconButton
-          icon="copy-outline"
-          label={t('payment.copy', {context: detail.type})}
-          onPress={() => copyText(detail.value)}
-          style={styles.copyButton}
-        />
-      )}
-    </View>
-  );
-}
+import IdentifierField from '../components/IdentifierField';
 
 export default function PaymentCard({facts}) {
   const {t} = useTranslation();
+  const {copyText} = useTextActions();
   const {isTransferDue} = facts.payment;
   const details = describePaymentDetails(facts, t);
 
@@ -54,24 +23,44 @@ export default function PaymentCard({facts}) {
   }
   return (
     <Card
+      isPadded={false}
       title={
         isTransferDue ? t('payment.transferTitle') : t('payment.detailsTitle')
-      }>
+      }
+      style={details.length > 0 ? styles.card : styles.cardWithoutDetails}>
       {isTransferDue && (
-        <AppText>{describePaymentInstruction(facts, t)}</AppText>
+        <AppText style={styles.instruction}>
+          {describePaymentInstruction(facts, t)}
+        </AppText>
       )}
-      {details.map((detail, index) => (
-        <Fragment key={detail.type}>
-          {index > 0 && <Divider bold />}
-          <PaymentDetailRow detail={detail} />
-        </Fragment>
-      ))}
+      {details.map(
+        (
+          {type, label, text, value, error, isCopyable, verification},
+          index,
+        ) => (
+          <Fragment key={type}>
+            {index > 0 && <Divider bold />}
+            <IdentifierField
+              label={label}
+              text={text}
+              verification={verification}
+              status={error && {icon: 'warning', color: 'danger', label: error}}
+              copyAction={
+                isCopyable && {
+                  label: t('payment.copy', {context: type}),
+                  onPress: () => copyText(value),
+                }
+              }
+            />
+          </Fragment>
+        ),
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center'},
-  value: {flex: 1},
-  copyButton: {marginEnd: -SPACING.md},
+  card: {paddingBottom: SPACING.xs},
+  cardWithoutDetails: {paddingBottom: SPACING.lg},
+  instruction: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.md},
 });

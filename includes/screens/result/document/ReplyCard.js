@@ -14,7 +14,8 @@ import {
 import {getLanguageCode} from '../../../domain/languages';
 import {useTextActions} from '../../../hooks/useTextActions';
 import {SPACING} from '../../../styles/theme';
-import ResultText from '../ResultText';
+import FittedText from '../components/FittedText';
+import ResultText from '../components/ResultText';
 import {useResult} from '../useResult';
 import ReplyText from './ReplyText';
 
@@ -41,9 +42,9 @@ export default function ReplyCard({facts}) {
     <Card>
       <View>
         <View style={styles.header}>
-          <AppText role="heading" variant="subheading" style={styles.title}>
+          <FittedText role="heading" variant="subheading" style={styles.title}>
             {t('suggestedReply.title')}
-          </AppText>
+          </FittedText>
           {isOptional && <Badge label={t('suggestedReply.optional')} />}
         </View>
         <ResultText variant="caption" color="muted">
@@ -100,6 +101,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+    marginBottom: SPACING.xs,
   },
   title: {flexShrink: 1},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},

@@ -1,13 +1,16 @@
 import {Text} from 'react-native';
 import AppText from '../../../components/AppText';
 import {useTheme} from '../../../hooks/useTheme';
+import {highlightTerms} from '../glossary/highlightTerms';
+import {useResultGlossary} from '../glossary/useResultGlossary';
 
 // With the capture group, `split` returns the placeholders at the odd indexes.
 const PLACEHOLDER = /(\[[^[\]]+\])/;
 
-/** A reply with the parts that the user fills in, such as `[Your name]`, highlighted. */
+/** A reply with its glossary terms and the parts that the user fills in, such as `[Your name]`, highlighted. */
 export default function ReplyText({text, language}) {
   const {colors} = useTheme();
+  const {glossaryTerms} = useResultGlossary();
   const placeholderStyle = {
     color: colors.warning,
     backgroundColor: colors.warningTint,
@@ -17,7 +20,7 @@ export default function ReplyText({text, language}) {
     <AppText selectable language={language}>
       {text.split(PLACEHOLDER).map((part, index) =>
         index % 2 === 0 ? (
-          part
+          highlightTerms(part, glossaryTerms, {variant: 'body', language})
         ) : (
           <Text key={index} style={placeholderStyle}>
             {part}

@@ -4,7 +4,7 @@ import AppText from '../../../components/AppText';
 import Notice from '../../../components/Notice';
 import {describeWarning} from '../../../domain/document/documentText';
 import {SPACING} from '../../../styles/theme';
-import ResultText from '../ResultText';
+import ResultText from '../components/ResultText';
 
 export default function WarningsNotice({warnings}) {
   const {t} = useTranslation();

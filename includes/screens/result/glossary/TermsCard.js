@@ -1,11 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
+import {useWindowConstraints} from '../../../components/useWindowConstraints';
 import {useTheme} from '../../../hooks/useTheme';
 import {RADIUS, SPACING} from '../../../styles/theme';
+import FittedText from '../components/FittedText';
+import {CARD_INSET_WIDTH} from '../components/textWidth';
 import {useResult} from '../useResult';
 import {useResultGlossary} from './useResultGlossary';
 
@@ -18,6 +20,7 @@ export default function TermsCard() {
   const {colors} = useTheme();
   const {analysis} = useResult();
   const {glossaryTerms, openTerm} = useResultGlossary();
+  const {isExtraNarrow} = useWindowConstraints();
 
   if (glossaryTerms.length === 0) {
     return null;
@@ -32,14 +35,15 @@ export default function TermsCard() {
             accessibilityHint={t('resultGlossary.termHint')}
             onPress={() => openTerm(glossaryTerm)}
             style={[styles.term, {backgroundColor: colors.primaryTint}]}>
-            <Icon name="book-outline" size={18} />
-            <AppText
+            {!isExtraNarrow && <Icon name="book-outline" size={18} />}
+            <FittedText
+              insetWidth={CARD_INSET_WIDTH + 2 * SPACING.md}
               variant="bodyStrong"
               color="primary"
               language={analysis.language}
               style={styles.label}>
               {glossaryTerm.term}
-            </AppText>
+            </FittedText>
           </Touchable>
         ))}
       </View>

@@ -1,7 +1,6 @@
 import {createContext, useContext} from 'react';
 
-// Text outside the result's body has no highlighted terms.
-export const GlossaryContext = createContext({glossaryTerms: []});
+export const GlossaryContext = createContext(null);
 
 /** Returns `{glossaryTerms, openTerm(glossaryTerm)}` of the open Result. */
 export function useResultGlossary() {

@@ -4,7 +4,7 @@ import AppText from '../../../../components/AppText';
 import Card from '../../../../components/Card';
 import IconTile from '../../../../components/IconTile';
 import {SPACING} from '../../../../styles/theme';
-import ResultText from '../../ResultText';
+import ResultText from '../../components/ResultText';
 import {useResult} from '../../useResult';
 import SkylineArtwork from './SkylineArtwork';
 
@@ -46,5 +46,5 @@ export default function LandmarkCard() {
 const styles = StyleSheet.create({
   body: {padding: SPACING.lg, gap: SPACING.md},
   field: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  labels: {flex: 1},
+  labels: {flex: 1, alignItems: 'flex-start'},
 });

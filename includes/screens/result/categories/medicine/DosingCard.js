@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import RowGroup from '../../../../components/RowGroup';
-import VerifiedValue from '../../../../components/VerifiedValue';
-import ResultText from '../../ResultText';
-import Field from '../Field';
-import PrintedText from '../PrintedText';
+import Field from '../../components/Field';
+import PrintedText from '../../components/PrintedText';
+import ResultText from '../../components/ResultText';
+import VerifiedValue from '../../components/VerifiedValue';
 
 export default function DosingCard({
   printedDosing: {quote, translation, verification},
@@ -13,7 +13,7 @@ export default function DosingCard({
   return (
     <RowGroup>
       <Field label={t('medicine.dosing.title')}>
-        <VerifiedValue verification={verification} medium="package">
+        <VerifiedValue verification={verification}>
           <PrintedText variant="bodyStrong">{quote}</PrintedText>
         </VerifiedValue>
       </Field>

@@ -4,9 +4,9 @@ import AppText from '../../../../components/AppText';
 import RowGroup from '../../../../components/RowGroup';
 import StatusLabel from '../../../../components/StatusLabel';
 import {SPACING} from '../../../../styles/theme';
-import ResultText from '../../ResultText';
-import Field from '../Field';
-import ItemList from '../ItemList';
+import Field from '../../components/Field';
+import ItemList from '../../components/ItemList';
+import ResultText from '../../components/ResultText';
 
 /** An empty field stays visible, so that it is not read as "no side effects". */
 export default function EffectsCard({facts: {use, sideEffects}}) {

@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import Notice from '../../../../components/Notice';
 import {buildMedicineFacts} from '../../../../domain/medicine/medicineFacts';
-import SummaryCard from '../../SummaryCard';
+import SummaryCard from '../../components/SummaryCard';
 import {useResult} from '../../useResult';
 import LinksCard from '../LinksCard';
 import DosingCard from './DosingCard';

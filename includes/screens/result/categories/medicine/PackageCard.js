@@ -2,13 +2,15 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../../components/AppText';
 import RowGroup from '../../../../components/RowGroup';
-import VerifiedValue from '../../../../components/VerifiedValue';
+import {getTextDirection} from '../../../../domain/languages';
 import {useTone} from '../../../../hooks/useTheme';
 import {SPACING} from '../../../../styles/theme';
-import ResultText from '../../ResultText';
+import Field from '../../components/Field';
+import PrintedText from '../../components/PrintedText';
+import ResultText from '../../components/ResultText';
+import VerifiedValue from '../../components/VerifiedValue';
+import {useResult} from '../../useResult';
 import ArtworkHeader from '../ArtworkHeader';
-import Field from '../Field';
-import PrintedText from '../PrintedText';
 import PillArtwork from './PillArtwork';
 
 function ProductHeader({productName: {value, verification}}) {
@@ -16,8 +18,8 @@ function ProductHeader({productName: {value, verification}}) {
   const {color} = useTone('medicine');
 
   return (
-    <ArtworkHeader artwork={<PillArtwork />}>
-      <VerifiedValue verification={verification} medium="package">
+    <ArtworkHeader name={value} artwork={<PillArtwork />}>
+      <VerifiedValue verification={verification}>
         <AppText variant="caption" color="muted">
           {t('medicine.productName')}
         </AppText>
@@ -31,16 +33,15 @@ function ProductHeader({productName: {value, verification}}) {
 
 function Ingredient({ingredient: {name, strength, verification}}) {
   const {color} = useTone('medicine');
+  const direction = getTextDirection(useResult().analysis.language);
 
   if (!strength) {
     return <ResultText variant="heading">{name}</ResultText>;
   }
   return (
-    <VerifiedValue verification={verification} medium="package">
-      <View style={styles.ingredient}>
-        <ResultText variant="heading" style={styles.name}>
-          {name}
-        </ResultText>
+    <VerifiedValue verification={verification}>
+      <View style={[styles.ingredient, {direction}]}>
+        <ResultText variant="heading">{name}</ResultText>
         <PrintedText variant="heading" color={color} style={styles.strength}>
           {strength}
         </PrintedText>
@@ -77,7 +78,11 @@ export default function PackageCard({facts: {productName, activeIngredients}}) {
 
 const styles = StyleSheet.create({
   ingredients: {gap: SPACING.md},
-  ingredient: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
-  name: {maxWidth: '100%'},
+  ingredient: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+  },
   strength: {alignSelf: 'center'},
 });

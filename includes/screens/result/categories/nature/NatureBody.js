@@ -5,12 +5,12 @@ import Card from '../../../../components/Card';
 import Notice from '../../../../components/Notice';
 import {getNeverEatWarning} from '../../../../domain/nature/natureWording';
 import {useTone} from '../../../../hooks/useTheme';
-import ListCard from '../../ListCard';
-import ResultText from '../../ResultText';
-import SummaryCard from '../../SummaryCard';
+import ListCard from '../../components/ListCard';
+import PrintedText from '../../components/PrintedText';
+import ResultText from '../../components/ResultText';
+import SummaryCard from '../../components/SummaryCard';
 import {useResult} from '../../useResult';
 import ArtworkHeader from '../ArtworkHeader';
-import PrintedText from '../PrintedText';
 import UncertaintyNotice from '../UncertaintyNotice';
 import OrganismArtwork from './OrganismArtwork';
 
@@ -18,7 +18,8 @@ export default function NatureBody() {
   const {t} = useTranslation();
   const {color} = useTone('nature');
   const {title, details} = useResult().reply;
-  const {organismType, name, scientificName, facts} = details;
+  const {organismType, scientificName, facts} = details;
+  const name = details.name.trim() || title;
   const neverEatWarning = getNeverEatWarning(details, t);
 
   return (
@@ -27,12 +28,13 @@ export default function NatureBody() {
       <UncertaintyNotice />
       <Card isPadded={false}>
         <ArtworkHeader
+          name={name}
           artwork={<OrganismArtwork organismType={organismType} />}>
           <AppText variant="caption" color="muted">
             {t(`nature.organismType.${organismType}`)}
           </AppText>
           <ResultText variant="heading" color={color}>
-            {name.trim() || title}
+            {name}
           </ResultText>
           {Boolean(scientificName) && (
             <PrintedText variant="summary" style={styles.scientificName}>

@@ -5,7 +5,7 @@ import {getCarrierName} from '../../../../domain/parcel/carriers';
 import {buildParcelFacts} from '../../../../domain/parcel/parcelFacts';
 import {getParcelAdvice} from '../../../../domain/parcel/parcelWording';
 import {CATEGORY_ICONS} from '../../../../styles/categoryIcons';
-import SummaryCard from '../../SummaryCard';
+import SummaryCard from '../../components/SummaryCard';
 import {useResult} from '../../useResult';
 import RetakeCard from '../RetakeCard';
 import TrackingCard from './TrackingCard';
@@ -31,6 +31,9 @@ export default function ParcelBody() {
   return (
     <>
       <SummaryCard />
+      {!facts.isVerificationAvailable && (
+        <Notice tone="warning" message={t('parcel.verificationUnavailable')} />
+      )}
       <TrackingCard
         numberFacts={facts}
         tone="parcel"
@@ -50,9 +53,6 @@ export default function ParcelBody() {
           trackLabel={t('parcel.alternative.track')}
           copyLabel={t('parcel.alternative.copy')}
         />
-      )}
-      {!facts.isVerificationAvailable && (
-        <Notice tone="warning" message={t('parcel.verificationUnavailable')} />
       )}
       {advice && <Notice message={advice} />}
     </>

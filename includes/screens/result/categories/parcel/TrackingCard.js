@@ -4,16 +4,13 @@ import AppText from '../../../../components/AppText';
 import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';
 import Icon from '../../../../components/Icon';
-import IconButton from '../../../../components/IconButton';
-import StatusLabel from '../../../../components/StatusLabel';
-import VerifiedValue from '../../../../components/VerifiedValue';
 import {getCheckDigitMessage} from '../../../../domain/parcel/parcelWording';
 import {formatTrackingNumber} from '../../../../domain/parcel/trackingNumber';
 import {useOpenLink} from '../../../../hooks/useOpenLink';
 import {useTextActions} from '../../../../hooks/useTextActions';
 import {useTone} from '../../../../hooks/useTheme';
 import {SPACING} from '../../../../styles/theme';
-import PrintedText from '../PrintedText';
+import IdentifierField from '../../components/IdentifierField';
 
 const MARK_BY_CHECK_DIGIT_STATUS = {
   valid: {icon: 'checkmark-circle', color: 'success'},
@@ -37,8 +34,7 @@ export default function TrackingCard({
   const {trackingNumber, checkDigitStatus, trackingUrl, verification} =
     numberFacts;
   const checkDigitMessage = getCheckDigitMessage(numberFacts, t);
-  const copyButtonProps = {
-    icon: 'copy-outline',
+  const copyAction = {
     label: copyLabel,
     onPress: () => copyText(trackingNumber),
   };
@@ -51,33 +47,24 @@ export default function TrackingCard({
           role="heading"
           variant="heading"
           color={color}
-          style={styles.fill}>
+          style={styles.title}>
           {title}
         </AppText>
       </View>
-      <View style={styles.body}>
-        <View style={styles.numberRow}>
-          <VerifiedValue
-            verification={verification}
-            medium="label"
-            style={styles.fill}>
-            <AppText variant="caption" color="muted">
-              {numberLabel}
-            </AppText>
-            <PrintedText variant="figure" style={styles.number}>
-              {formatTrackingNumber(trackingNumber)}
-            </PrintedText>
-            {checkDigitMessage && (
-              <StatusLabel
-                {...MARK_BY_CHECK_DIGIT_STATUS[checkDigitStatus]}
-                label={checkDigitMessage}
-              />
-            )}
-          </VerifiedValue>
-          {trackingUrl && (
-            <IconButton {...copyButtonProps} style={styles.copyButton} />
-          )}
-        </View>
+      <IdentifierField
+        isLarge
+        label={numberLabel}
+        text={formatTrackingNumber(trackingNumber)}
+        verification={verification}
+        status={
+          checkDigitMessage && {
+            ...MARK_BY_CHECK_DIGIT_STATUS[checkDigitStatus],
+            label: checkDigitMessage,
+          }
+        }
+        copyAction={trackingUrl && copyAction}
+      />
+      <View style={styles.action}>
         {trackingUrl ? (
           <Button
             variant={numberFacts.alternative ? 'secondary' : 'primary'}
@@ -87,7 +74,7 @@ export default function TrackingCard({
             onPress={() => openLink(trackingUrl)}
           />
         ) : (
-          <Button {...copyButtonProps} />
+          <Button icon="copy-outline" {...copyAction} />
         )}
       </View>
     </Card>
@@ -101,10 +88,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.lg,
   },
-  body: {padding: SPACING.lg, gap: SPACING.lg},
-  numberRow: {flexDirection: 'row', alignItems: 'flex-start'},
-  // Fits 20 digits on one line at 390 points.
-  number: {fontSize: 25},
-  copyButton: {marginTop: SPACING.lg, marginEnd: -SPACING.md},
-  fill: {flex: 1},
+  action: {padding: SPACING.lg, paddingTop: SPACING.xs},
+  title: {flex: 1},
 });

@@ -5,7 +5,7 @@ import Icon from '../../../../components/Icon';
 import {getTextDirection} from '../../../../domain/languages';
 import {useTone} from '../../../../hooks/useTheme';
 import {RADIUS, SPACING} from '../../../../styles/theme';
-import ResultText from '../../ResultText';
+import ResultText from '../../components/ResultText';
 import {useResult} from '../../useResult';
 
 export default function PairingsCard() {

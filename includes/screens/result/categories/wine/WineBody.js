@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import SummaryCard from '../../SummaryCard';
+import SummaryCard from '../../components/SummaryCard';
+import TextCard from '../../components/TextCard';
 import {useResult} from '../../useResult';
 import LinksCard from '../LinksCard';
-import TextCard from '../TextCard';
 import PairingsCard from './PairingsCard';
 import WineLabelCard from './WineLabelCard';
 

@@ -8,11 +8,11 @@ import {
 } from '../../../../domain/wine/wineWording';
 import {useTone} from '../../../../hooks/useTheme';
 import {SPACING} from '../../../../styles/theme';
-import ResultText from '../../ResultText';
+import Field from '../../components/Field';
+import PrintedText from '../../components/PrintedText';
+import ResultText from '../../components/ResultText';
 import {useResult} from '../../useResult';
 import ArtworkHeader from '../ArtworkHeader';
-import Field from '../Field';
-import PrintedText from '../PrintedText';
 import WineArtwork from './WineArtwork';
 
 const MIN_COLUMN_WIDTH = 140;
@@ -45,12 +45,13 @@ export default function WineLabelCard() {
   const {t} = useTranslation();
   const {color} = useTone('wine');
   const {title, details} = useResult().reply;
+  const name = details.name.trim() || title;
 
   return (
     <Card isPadded={false}>
-      <ArtworkHeader artwork={<WineArtwork />}>
+      <ArtworkHeader name={name} artwork={<WineArtwork />}>
         <PrintedText variant="heading" color={color}>
-          {details.name.trim() || title}
+          {name}
         </PrintedText>
         {Boolean(details.origin) && <ResultText>{details.origin}</ResultText>}
       </ArtworkHeader>
@@ -64,5 +65,5 @@ export default function WineLabelCard() {
 
 const styles = StyleSheet.create({
   facts: {flexDirection: 'row', flexWrap: 'wrap', paddingTop: SPACING.xs},
-  fact: {flexGrow: 1, flexShrink: 1},
+  fact: {flexGrow: 1, flexShrink: 1, alignItems: 'flex-start'},
 });

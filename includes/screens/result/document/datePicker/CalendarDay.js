@@ -4,6 +4,7 @@ import Touchable from '../../../../components/Touchable';
 import {useFormatters} from '../../../../hooks/useFormatters';
 import {useTheme} from '../../../../hooks/useTheme';
 import {RADIUS} from '../../../../styles/theme';
+import {MAX_FIXED_FONT_SCALE} from '../../../../styles/typography';
 
 /** The calendar's `dayComponent`. The library's own has English labels and a 32-point target. */
 export default function CalendarDay({date, state, marking, onPress}) {
@@ -25,7 +26,9 @@ export default function CalendarDay({date, state, marking, onPress}) {
           isToday && {backgroundColor: colors.primaryTint},
           isSelected && {backgroundColor: colors.primary},
         ]}>
+        {/* Larger numbers of adjacent days would touch. */}
         <AppText
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           variant={isSelected || isToday ? 'bodyStrong' : 'body'}
           color={isSelected ? 'onPrimary' : 'text'}>
           {formatNumber(date.day)}

@@ -6,7 +6,11 @@ import RowGroup from '../../../../components/RowGroup';
 import Touchable from '../../../../components/Touchable';
 import {useFormatters} from '../../../../hooks/useFormatters';
 import {SPACING} from '../../../../styles/theme';
+import FittedText from '../../components/FittedText';
 import {useResult} from '../../useResult';
+
+// The padding of the sheet and the row, and the checkbox.
+const LABEL_INSET_WIDTH = 110;
 
 export default function ReminderDraftCard({draft, onToggle, onEditDate}) {
   const {t} = useTranslation();
@@ -27,12 +31,13 @@ export default function ReminderDraftCard({draft, onToggle, onEditDate}) {
         style={styles.row}>
         <Icon name={isSelected ? 'checkbox' : 'square-outline'} size={24} />
         {/* Not ResultText: a glossary term would open a second sheet. */}
-        <AppText
+        <FittedText
           variant="bodyStrong"
+          insetWidth={LABEL_INSET_WIDTH}
           language={analysis.language}
           style={styles.label}>
           {deadline.label}
-        </AppText>
+        </FittedText>
       </Touchable>
       <Touchable
         aria-label={t('reminder.dueDateLabel', {date})}
@@ -59,7 +64,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  label: {flexShrink: 1},
+  label: {flexShrink: 1, minWidth: 0},
   dateField: {
     flex: 1,
     flexDirection: 'row',

@@ -11,6 +11,7 @@ import ReminderDraftCard from './ReminderDraftCard';
 /** `form` comes from `useReminderForm`. */
 export default function ReminderForm({form, now, onEditDate}) {
   const {t} = useTranslation();
+  const hasFailed = ['denied', 'scheduleFailed'].includes(form.status);
 
   function toggleDraft(draft) {
     if (draft.isSelected || canHaveReminder(draft, now)) {
@@ -36,16 +37,18 @@ export default function ReminderForm({form, now, onEditDate}) {
         value={form.leadDays}
         onChange={form.setLeadDays}
       />
-      <PlannedReminders
-        drafts={form.selectedDrafts}
-        leadDays={form.leadDays}
-        now={now}
-      />
       {form.status === 'denied' && (
         <PermissionNotice message={t('reminder.deniedMessage')} />
       )}
       {form.status === 'scheduleFailed' && (
         <Notice tone="danger" message={t('reminder.saveFailed')} />
+      )}
+      {!hasFailed && (
+        <PlannedReminders
+          drafts={form.selectedDrafts}
+          leadDays={form.leadDays}
+          now={now}
+        />
       )}
       <Button
         label={

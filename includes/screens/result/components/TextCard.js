@@ -1,5 +1,5 @@
 import Card from '../../../components/Card';
-import ResultText from '../ResultText';
+import ResultText from './ResultText';
 
 /** A titled paragraph from the reply. Renders nothing when `text` is blank. */
 export default function TextCard({title, text}) {

@@ -1,6 +1,6 @@
-import Card from '../../components/Card';
+import Card from '../../../components/Card';
+import {useResult} from '../useResult';
 import ResultText from './ResultText';
-import {useResult} from './useResult';
 
 export default function SummaryCard() {
   const {analysis} = useResult();

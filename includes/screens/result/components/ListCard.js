@@ -1,5 +1,5 @@
-import Card from '../../components/Card';
-import ItemList from './categories/ItemList';
+import Card from '../../../components/Card';
+import ItemList from './ItemList';
 
 /** A titled list of strings from the reply. Renders nothing when all are blank. */
 export default function ListCard({title, items, isNumbered = false}) {
