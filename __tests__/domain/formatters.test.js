@@ -52,6 +52,12 @@ describe('formatDate', () => {
     );
   });
 
+  it('joins a time and its day period with a no-break space', () => {
+    expect(createFormatters('ar').formatDate('2027-01-20T09:30', 'time')).toBe(
+      '09:30\u00A0ص',
+    );
+  });
+
   it('shows a timestamp in local time', () => {
     expect(
       createFormatters('de').formatDate('2027-07-01T22:30:00Z', 'time'),

@@ -51,10 +51,16 @@ export function createFormatters(requestedLocale) {
   function formatDate(date, style = 'short') {
     // A cached formatter keeps the time zone of its construction, which would
     // shift a due date after travel. It formats the local time as UTC instead.
-    return getIntlFormatter(Intl.DateTimeFormat, `${locale}-u-ca-gregory`, {
-      ...DATE_STYLES[style],
-      timeZone: 'UTC',
-    }).format(moment(date).utc(true).toDate());
+    const text = getIntlFormatter(
+      Intl.DateTimeFormat,
+      `${locale}-u-ca-gregory`,
+      {
+        ...DATE_STYLES[style],
+        timeZone: 'UTC',
+      },
+    ).format(moment(date).utc(true).toDate());
+    // A line break must not separate `09:30` from its AM or PM.
+    return style === 'time' ? text.replaceAll(' ', '\u00A0') : text;
   }
 
   return {formatAmount, formatDate, formatNumber};

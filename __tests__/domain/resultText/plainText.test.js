@@ -78,6 +78,15 @@ it('puts an identifier on its own line in right-to-left text', () => {
   expect(plainText.split('\n')).toContain('4471 0926');
 });
 
+it('puts a date on its own line after an Arabic label that ends in a Latin term', () => {
+  const {plainText} = buildSampleOutputs('payment-reminder', {
+    language: 'ar',
+    details: {deadlines: [{...PRINTED_RULE, label: 'تقديم Widerspruch'}]},
+  });
+
+  expect(plainText.split('\n')).toContain('تقديم Widerspruch');
+});
+
 it.each(LANGUAGES)('has no bidi controls in %s', language => {
   const {plainText} = buildSampleOutputs('payment-reminder', {
     language,

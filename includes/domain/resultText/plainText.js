@@ -1,16 +1,26 @@
 import {removeBidiControls} from '../bidi';
 import {getTextDirection} from '../languages';
 
+const LEFT_TO_RIGHT_ENDING = /[A-Za-z\u00C0-\u024F]\P{L}*$/u;
+
 function markWarning(text) {
   return `⚠ ${text}`;
 }
 
+/**
+ * Plain text has no bidi controls. On the label's line, digit groups would be
+ * reversed, and a label that ends in a Latin term would detach a date's day.
+ */
+function needsOwnLine({label, variant}, language) {
+  return (
+    getTextDirection(language) === 'rtl' &&
+    (variant === 'identifier' || LEFT_TO_RIGHT_ENDING.test(label))
+  );
+}
+
 function listFieldLines(field, language, translate) {
-  const {label, value, variant, quote, notes, warnings} = field;
-  // Without bidi controls, digit groups after a right-to-left label are shown in reverse.
-  const needsOwnLine =
-    variant === 'identifier' && getTextDirection(language) === 'rtl';
-  const valueLines = needsOwnLine
+  const {label, value, quote, notes, warnings} = field;
+  const valueLines = needsOwnLine(field, language)
     ? [label, value]
     : [translate('resultText.field', {label, value})];
   return [...valueLines, ...warnings.map(markWarning), quote?.text, ...notes];
