@@ -3,7 +3,7 @@ import {
   NATIVE_LANGUAGE_NAMES,
 } from '../../includes/domain/languages';
 import {createI18n} from '../../includes/locales';
-import {pressButton} from '../support/app';
+import {openApp, pressButton} from '../support/app';
 import {test} from './fixtures';
 
 async function openSettings(app, options) {
@@ -41,6 +41,12 @@ test('Language and the restart prompt', async ({app, page}) => {
   await pressButton(page, t('layoutRestart.postpone'));
   await pressButton(page, t('common.back'));
   await app.capture('settings-restart-postponed');
+});
+
+test('The restart prompt on Home', async ({app, page}) => {
+  await openApp(page, {device: {systemLocale: 'ar-EG'}});
+  await page.getByRole('dialog').waitFor();
+  await app.capture('home-restart');
 });
 
 test('Voice', async ({app}) => {

@@ -12,11 +12,13 @@ export default function EmptyState({
   titleVariant = 'title',
   children,
 }) {
-  const {isShort} = useWindowConstraints();
+  const {isShort, isExtraNarrow} = useWindowConstraints();
 
   return (
     <View style={styles.container}>
-      <Illustration icon={icon} scale={isShort ? 0.55 : 1} />
+      {!isExtraNarrow && (
+        <Illustration icon={icon} scale={isShort ? 0.55 : 1} />
+      )}
       <AppText
         role="heading"
         variant={isShort ? 'heading' : titleVariant}

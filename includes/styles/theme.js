@@ -13,7 +13,9 @@ const BRAND_COLORS = {
   onGradientSuccess: '#86EFAC',
   onGradientTint: 'rgba(255, 255, 255, 0.14)',
   cameraBackground: '#0B1F38',
-  cameraControl: 'rgba(15, 23, 36, 0.78)',
+  cameraControl: 'rgba(15, 23, 36, 0.92)',
+  // Keeps the toolbar's contrast above 4.5 in front of white paper.
+  cameraScrim: 'rgba(6, 12, 22, 0.72)',
   scrim: 'rgba(6, 12, 22, 0.6)',
   illustrationAccent: '#F5B62F',
   transparent: 'transparent',

@@ -50,7 +50,7 @@ const VARIANTS = {
 const MAX_FONT_SCALE_BY_VARIANT = {figure: 1.6, title: 1.5, heading: 1.7};
 const MAX_FONT_SCALE = 2;
 
-/** For text in bars and overlays, which do not scroll and must leave room for the content. */
+/** For text in bars, chips and overlays, which must leave room for the content. */
 export const MAX_FIXED_FONT_SCALE = 1.5;
 
 export function getMaxFontScale(variant) {

@@ -15,13 +15,13 @@ const STATEMENTS = [
 
 export default function ConsentSheet({isOpen, onAccept, onDecline}) {
   const {t} = useTranslation();
-  const {isExtraNarrow} = useWindowConstraints();
+  const {isNarrow} = useWindowConstraints();
 
   return (
     <Sheet isOpen={isOpen} title={t('consent.title')} onClose={onDecline}>
       {STATEMENTS.map(({key, icon}) => (
         <View key={key} style={styles.statement}>
-          {!isExtraNarrow && <IconTile icon={icon} />}
+          {!isNarrow && <IconTile icon={icon} />}
           <AppText style={styles.text}>{t(key)}</AppText>
         </View>
       ))}

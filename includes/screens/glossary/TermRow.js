@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {I18nManager, StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
+import {getTextDirection} from '../../domain/languages';
 import {useTheme} from '../../hooks/useTheme';
 import {RADIUS, SPACING} from '../../styles/theme';
 import HighlightedText from '../history/HighlightedText';
@@ -16,6 +17,8 @@ function TermRow({entry, letter, isFirstOfLetter, isLastOfLetter, queryWords}) {
   const navigation = useNavigation();
   const {term, definition, language, firstAnalysisId, firstAnalysisTitle} =
     entry;
+  const isOppositeDirection =
+    (getTextDirection(language) === 'rtl') !== I18nManager.isRTL;
 
   return (
     <View style={styles.item}>
@@ -43,7 +46,10 @@ function TermRow({entry, letter, isFirstOfLetter, isLastOfLetter, queryWords}) {
           onPress={() =>
             navigation.navigate('Result', {analysisId: firstAnalysisId})
           }
-          style={styles.content}>
+          style={[
+            styles.content,
+            isOppositeDirection && styles.oppositeContent,
+          ]}>
           <HighlightedText
             variant="bodyStrong"
             language={language}
@@ -58,7 +64,11 @@ function TermRow({entry, letter, isFirstOfLetter, isLastOfLetter, queryWords}) {
             queryWords={queryWords}
             style={styles.text}
           />
-          <View style={styles.source}>
+          <View
+            style={[
+              styles.source,
+              isOppositeDirection && styles.oppositeSource,
+            ]}>
             <AppText
               variant="captionStrong"
               color="primary"
@@ -66,7 +76,10 @@ function TermRow({entry, letter, isFirstOfLetter, isLastOfLetter, queryWords}) {
               style={styles.sourceTitle}>
               {firstAnalysisTitle}
             </AppText>
-            <Icon name="chevron-forward" size={14} />
+            <Icon
+              name={isOppositeDirection ? 'chevron-back' : 'chevron-forward'}
+              size={14}
+            />
           </View>
         </Touchable>
       </View>
@@ -99,6 +112,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  oppositeContent: {alignItems: 'flex-end'},
   text: {maxWidth: '100%'},
   source: {
     maxWidth: '100%',
@@ -107,5 +121,6 @@ const styles = StyleSheet.create({
     gap: 2,
     marginTop: 6,
   },
+  oppositeSource: {flexDirection: 'row-reverse'},
   sourceTitle: {flexShrink: 1},
 });

@@ -4,6 +4,7 @@ import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import {useTheme} from '../../hooks/useTheme';
 import {RADIUS, SPACING} from '../../styles/theme';
+import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 
 export default function FilterChip({label, icon, isActive, ...touchableProps}) {
   const {colors} = useTheme();
@@ -16,7 +17,11 @@ export default function FilterChip({label, icon, isActive, ...touchableProps}) {
   return (
     <Touchable aria-label={label} style={styles.target} {...touchableProps}>
       <View style={[styles.chip, chipColors]}>
-        <AppText variant="label" color={foreground} style={styles.label}>
+        <AppText
+          variant="label"
+          color={foreground}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          style={styles.label}>
           {label}
         </AppText>
         {icon && <Icon name={icon} size={16} color={foreground} />}

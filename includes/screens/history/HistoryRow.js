@@ -20,10 +20,12 @@ function DayHeading({timestamp, now}) {
     if (day.isSame(moment(now).subtract(1, 'day'), 'day')) {
       return t('history.yesterday');
     }
-    return formatDate(
+    const date = formatDate(
       timestamp,
       day.isSame(now, 'year') ? 'weekdayAndDay' : 'long',
     );
+    // Many languages format the weekday in lower case.
+    return date[0].toUpperCase() + date.slice(1);
   }
 
   return (

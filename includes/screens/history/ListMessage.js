@@ -12,6 +12,7 @@ import {SPACING} from '../../styles/theme';
 
 // The header and the message fill about this much of the window.
 const OCCUPIED_HEIGHT = 680;
+const OCCUPIED_HEIGHT_IN_SHORT_WINDOW = 560;
 
 /**
  * An empty, no-match or failed state in place of a list. `action` holds Button
@@ -23,10 +24,14 @@ export default function ListMessage({
   topPaddingRatio = 0.25,
   ...emptyStateProps
 }) {
-  const {height} = useWindowDimensions();
-  const {isNarrow} = useWindowConstraints();
+  const {height, fontScale} = useWindowDimensions();
+  const {isNarrow, isShort} = useWindowConstraints();
   const paddingHorizontal = isNarrow ? SPACING.lg : SPACING.xxl;
-  const paddingTop = Math.max(0, height - OCCUPIED_HEIGHT) * topPaddingRatio;
+  const occupiedHeight = isShort
+    ? OCCUPIED_HEIGHT_IN_SHORT_WINDOW
+    : OCCUPIED_HEIGHT;
+  const paddingTop =
+    Math.max(0, height - occupiedHeight * fontScale) * topPaddingRatio;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);

@@ -13,11 +13,13 @@ import {showErrorMessage} from '../../hooks/flashMessages';
 import {useFormatters} from '../../hooks/useFormatters';
 import {usePdfActions} from '../../hooks/usePdfActions';
 import {usePendingScanStore} from '../../hooks/useStores';
+import {useTheme} from '../../hooks/useTheme';
 import {SPACING} from '../../styles/theme';
 import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';
 
 export default function PendingScanCard({scan, onAnalyze}) {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   const {formatDate} = useFormatters();
   const {isNarrow} = useWindowConstraints();
   const discardPendingScan = usePendingScanStore(
@@ -39,7 +41,7 @@ export default function PendingScanCard({scan, onAnalyze}) {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, {borderColor: colors.primary}]}>
       <View style={styles.header}>
         {!isNarrow && <IconTile icon="scan-outline" />}
         <View style={styles.text}>
@@ -96,7 +98,7 @@ export default function PendingScanCard({scan, onAnalyze}) {
 }
 
 const styles = StyleSheet.create({
-  card: {padding: SPACING.md, gap: SPACING.sm},
+  card: {padding: SPACING.md, gap: SPACING.sm, borderWidth: 2},
   header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   text: {flex: 1},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},

@@ -21,7 +21,7 @@ export default function Viewfinder() {
     <View
       style={styles.cutout}
       onLayout={event => setHeight(event.nativeEvent.layout.height)}>
-      <View style={[styles.scrim, {borderColor: colors.scrim}]} />
+      <View style={[styles.scrim, {borderColor: colors.cameraScrim}]} />
       <View style={[styles.outline, {borderColor: colors.onGradient}]}>
         {height / fontScale >= MIN_HEIGHT_FOR_HINT && (
           <View style={[styles.hint, {backgroundColor: colors.cameraControl}]}>

@@ -7,6 +7,7 @@ import Button from '../../components/Button';
 import ErrorScreen from '../../components/ErrorScreen';
 import ScreenFooter from '../../components/ScreenFooter';
 import ScreenHeader from '../../components/ScreenHeader';
+import {useWindowConstraints} from '../../components/useWindowConstraints';
 import {usePdfActions} from '../../hooks/usePdfActions';
 import {useServices} from '../../hooks/useServices';
 import {useTheme} from '../../hooks/useTheme';
@@ -17,6 +18,7 @@ export default function PdfViewerScreen({navigation, route}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {PdfView} = useServices();
+  const {isNarrow} = useWindowConstraints();
   const {uri, sharePdf, openPdf} = usePdfActions({pdfPath, title});
   const [pagePosition, setPagePosition] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);
@@ -66,13 +68,13 @@ export default function PdfViewerScreen({navigation, route}) {
       <ScreenFooter style={styles.footer}>
         <Button
           variant="secondary"
-          icon="open-outline"
+          icon={isNarrow ? undefined : 'open-outline'}
           label={t('pdfViewer.openWith')}
           onPress={openPdf}
           style={styles.button}
         />
         <Button
-          icon="share-social-outline"
+          icon={isNarrow ? undefined : 'share-social-outline'}
           label={t('common.share')}
           onPress={sharePdf}
           style={styles.button}

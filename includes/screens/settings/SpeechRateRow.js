@@ -33,7 +33,9 @@ export default function SpeechRateRow({onChange}) {
     <View style={[rowStyles.row, styles.row]}>
       <Icon name="speedometer-outline" />
       <View style={rowStyles.content}>
-        <AppText style={rowStyles.text}>{t('speechRate.label')}</AppText>
+        <AppText style={[rowStyles.text, styles.label]}>
+          {t('speechRate.label')}
+        </AppText>
         <View style={styles.stepper}>
           <IconButton
             icon="remove-circle-outline"
@@ -60,6 +62,7 @@ export default function SpeechRateRow({onChange}) {
 
 const styles = StyleSheet.create({
   row: {paddingEnd: SPACING.sm},
+  label: {paddingVertical: SPACING.sm},
   stepper: {flexDirection: 'row', alignItems: 'center'},
   value: {minWidth: 48, textAlign: 'center'},
 });

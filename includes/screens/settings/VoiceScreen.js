@@ -49,6 +49,7 @@ export default function VoiceScreen({navigation}) {
             <Button
               label={t('voiceSettings.backToSettings')}
               onPress={() => navigation.goBack()}
+              style={styles.backButton}
             />
           </EmptyState>
         </View>
@@ -91,4 +92,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: SPACING.md,
   },
+  backButton: {maxWidth: '100%', marginTop: SPACING.md},
 });
