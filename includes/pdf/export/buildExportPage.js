@@ -1,7 +1,12 @@
 import {getTextDirection} from '../../domain/languages';
 import {CIRCLES_SVG, LOGO_SVG} from './artwork';
 import {listFontNames} from './fonts';
-import {escapeHtml, renderParagraph, renderText} from './htmlText';
+import {
+  escapeHtml,
+  renderLanguageAttribute,
+  renderParagraph,
+  renderText,
+} from './htmlText';
 import {renderBlock} from './renderBlock';
 import {buildStylesheet} from './stylesheet';
 
@@ -37,10 +42,8 @@ function renderSection({title, blocks}, direction) {
 export function buildExportPage(resultText) {
   const {language, title, sections, disclaimer, attribution} = resultText;
   const direction = getTextDirection(language);
-  // The script subtag selects Simplified glyphs from the system font.
-  const languageTag = language === 'zh' ? 'zh-Hans' : language;
   const html = `<!doctype html>
-    <html lang="${escapeHtml(languageTag)}" dir="${direction}">
+    <html ${renderLanguageAttribute(language)} dir="${direction}">
       <head>
         <meta charset="utf-8">
         <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">

@@ -12,6 +12,12 @@ export function escapeHtml(text) {
   return text.replace(/[&<>"']/g, character => ENTITY_BY_CHARACTER[character]);
 }
 
+/** The script subtag selects Simplified glyphs from the system font. `language` may be null. */
+export function renderLanguageAttribute(language) {
+  const languageTag = language === 'zh' ? 'zh-Hans' : language;
+  return `lang="${escapeHtml(languageTag ?? '')}"`;
+}
+
 /** Keeps `text` in left-to-right order as one unit. */
 export function renderIsolatedText(text) {
   return `<bdi dir="ltr">${escapeHtml(removeBidiControls(text))}</bdi>`;

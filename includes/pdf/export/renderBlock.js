@@ -3,6 +3,7 @@ import {buildFontDeclarations} from './fonts';
 import {
   escapeHtml,
   renderIsolatedText,
+  renderLanguageAttribute,
   renderParagraph,
   renderText,
 } from './htmlText';
@@ -16,7 +17,7 @@ function renderParagraphs(className, texts, direction) {
 function renderQuotedText({text, language}) {
   const direction = language ? getTextDirection(language) : 'auto';
   const attributes = [
-    `lang="${escapeHtml(language ?? '')}"`,
+    renderLanguageAttribute(language),
     `dir="${direction}"`,
     `style="${buildFontDeclarations('body', language)}"`,
   ].join(' ');

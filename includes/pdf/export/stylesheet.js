@@ -62,9 +62,11 @@ export function buildStylesheet({category, language}) {
     .value {${buildFont('bodyStrong', 11)}}
     .caution {${buildFont('bodyStrong', 9)} width: fit-content; margin: 3pt 0; padding: 2pt 7pt; border-radius: 5pt;
       color: ${colors.warning}; background: ${colors.warningTint};}
-    .field .quoted {width: fit-content; font-size: 9pt;}
+    .field .quoted {width: fit-content;}
+    .identifier .value {font-size: 12.5pt; word-spacing: 0.2em;}
     .figure {padding: 9pt 12pt; background: ${colors.background};}
     .figure .value {${buildFont('figure', 20)}}
+    .figure .caption {font-size: 10.5pt;}
     .figure .label, .definition .label {${buildFont('bodyStrong', 10.5)} color: ${colors.text};}
     .definition .value {${buildFont('body', 10.5)}}
 
