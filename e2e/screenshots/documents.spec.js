@@ -1,5 +1,6 @@
 import moment from 'moment';
 import {buildSampleAnalysis} from '../../dev/sampleAnalyses';
+import {getTextDirection} from '../../includes/domain/languages';
 import {test} from './fixtures';
 
 const SAMPLE_IDS = [
@@ -65,6 +66,33 @@ test('Document without recognized text, past its deadline', async ({
     now: moment().subtract(30, 'days').toDate(),
   });
   await app.captureFullHeight('document-expired');
+});
+
+test('Document in the opposite text direction', async ({app, page}) => {
+  const language = getTextDirection(app.language) === 'rtl' ? 'de' : 'ar';
+  await openResult({app, page}, 'notice', {language});
+  await app.captureFullHeight('document-opposite-direction');
+  await app.press('reminder.set');
+  await app.capture('reminder-opposite-direction');
+});
+
+test('Document with a seven-digit amount', async ({app, page}) => {
+  const amount = {
+    label: 'Kaufpreis',
+    value: 1234567.89,
+    currency: 'EUR',
+    quote: '1.234.567,89 €',
+  };
+  await openResult({app, page}, 'payment-reminder', {
+    details: {amount, otherAmounts: [amount]},
+  });
+  await app.captureFullHeight('document-large-amount');
+});
+
+test('Document with a deadline marked as done', async ({app, page}) => {
+  await openResult({app, page}, 'payment-reminder');
+  await page.getByText(app.t('deadline.markDone')).click();
+  await app.capture('document-done');
 });
 
 test('Reminder and Delete', async ({app, page}) => {

@@ -13,6 +13,13 @@ test('Action bar', async ({app}) => {
   await app.capture('actions-copied');
 });
 
+test('Reply versions', async ({app, language, page}) => {
+  test.skip(language === 'de', 'The German sample has no German translation.');
+  await openResult(app);
+  await page.getByRole('radio').last().click();
+  await app.capture('reply-translation');
+});
+
 test('Action bar while reading and exporting', async ({app, page}) => {
   // The request stays pending.
   await page.route('/dev/print-pdf', () => {});
