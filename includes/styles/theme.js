@@ -68,6 +68,7 @@ export const DARK_THEME = {
     primaryTint: '#1B3352',
     border: '#24374F',
     shadow: 'rgba(0, 0, 0, 0.2)',
+    scrim: 'rgba(0, 0, 0, 0.76)',
     success: '#86EFAC',
     successTint: '#12351F',
     danger: '#FCA5A5',

@@ -36,7 +36,7 @@ export function createPreviewImageServices(device, fileSystem) {
       <View style={style}>
         <Image
           source={source}
-          resizeMode="stretch"
+
           blurRadius={BLUR_RADIUS}
           style={styles.background}
         />
