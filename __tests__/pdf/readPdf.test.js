@@ -1,3 +1,4 @@
+import {randomBytes} from 'node:crypto';
 import {PDFDocument} from '@cantoo/pdf-lib';
 import {
   buildPageText,
@@ -68,4 +69,13 @@ it('reads the value of a filled form field', async () => {
   const {pageTexts} = await readPdf(await pdfDocument.saveAsBase64());
 
   expect(pageTexts[0]).toContain('Mahngebühr: 12,50 €');
+});
+
+it('reads a file that spans many ranges', async () => {
+  const pdfDocument = await PDFDocument.load(await buildTextPdf(1));
+  await pdfDocument.attach(randomBytes(1e6).toString('base64'), 'data.bin');
+
+  const {pageTexts} = await readPdf(await pdfDocument.saveAsBase64());
+
+  expect(pageTexts[0]).toContain('64,98 €');
 });

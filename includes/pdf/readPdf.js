@@ -1,7 +1,7 @@
-import {fromBase64} from '@exodus/bytes/base64.js';
 import {AnalysisError, MAX_PAGE_COUNT} from '@klarvo/contract';
 import {MAX_PDF_PAGE_COUNT} from '../domain/pdfFiles';
 import {parseTextLayer} from '../domain/textLayer';
+import {buildRangeOptions} from './base64Transport';
 import {loadPdfJs} from './libraries';
 
 // No option that fetches a file or needs a DOM.
@@ -69,7 +69,7 @@ async function readPageText(pdfDocument, pageNumber) {
 export async function readPdf(base64) {
   const loadingTask = loadPdfJs().getDocument({
     ...DOCUMENT_OPTIONS,
-    data: fromBase64(base64),
+    ...buildRangeOptions(base64),
   });
   try {
     const pdfDocument = await waitForDocument(loadingTask);
