@@ -38,6 +38,19 @@ test('Home without a camera', async ({app, page}) => {
   await app.capture('home-camera-missing');
 });
 
+test('Home with a camera that does not start', async ({app, page}) => {
+  await app.open({device: {hasCameraPermission: false}});
+  await page.evaluate(() => {
+    window.preview.services.CameraView = ({onError}) => {
+      setTimeout(onError, 0, new Error('camera is in use'));
+      return null;
+    };
+  });
+  await setDeviceState(page, {hasCameraPermission: true});
+  await app.waitForText('home.camera.failed.title');
+  await app.capture('home-camera-failed');
+});
+
 test('Analyzing and its consent sheet', async ({app}) => {
   await app.open({device: {scenario: 'slow'}, settings: {hasConsented: false}});
   await app.press('common.takePhoto');
@@ -96,4 +109,18 @@ test('Analyzing failure: unreadableImage', async ({app, page}) => {
   await app.press('common.takePhoto');
   await app.waitForText('analysisError.unreadableImage.title');
   await app.capture('error-unreadableImage');
+});
+
+test('Analyzing failure: preparationTimeout', async ({app, page}) => {
+  await page.clock.install();
+  await app.open({device: {sampleId: 'quiz'}});
+  await page.evaluate(() => {
+    window.preview.services.imageResizer.resizeImage = () =>
+      new Promise(() => {});
+  });
+  await app.press('common.takePhoto');
+  await app.waitForText('analyzing.title');
+  await page.clock.fastForward('01:05');
+  await app.waitForText('analysisError.preparationTimeout.title');
+  await app.capture('error-preparationTimeout');
 });

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../styles/theme';
 import AppText from './AppText';
 import Illustration from './Illustration';
-import {useWindowConstraints} from './useWindowConstraints';
+import {useWindowConstraints} from '../hooks/useWindowConstraints';
 
 /** The layout of every empty, error and denied state. `children` are its actions. */
 export default function EmptyState({

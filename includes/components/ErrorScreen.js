@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACING} from '../styles/theme';
 import EmptyState from './EmptyState';
 import ScreenHeader from './ScreenHeader';
-import {useWindowConstraints} from './useWindowConstraints';
+import {useWindowConstraints} from '../hooks/useWindowConstraints';
 
 /** A full-screen error. `children` are the buttons at the bottom. */
 export default function ErrorScreen({icon, title, message, children}) {

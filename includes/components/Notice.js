@@ -3,7 +3,7 @@ import {useTone} from '../hooks/useTheme';
 import {RADIUS, SPACING} from '../styles/theme';
 import AppText from './AppText';
 import Icon from './Icon';
-import {useWindowConstraints} from './useWindowConstraints';
+import {useWindowConstraints} from '../hooks/useWindowConstraints';
 
 const ICON_BY_TONE = {
   primary: 'information-circle-outline',

@@ -1,13 +1,10 @@
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppText from './AppText';
 import Button from './Button';
 import Sheet from './Sheet';
+import {useDelayedOpen} from '../hooks/useDelayedOpen';
 import {useLayoutRestart} from '../hooks/useLayoutRestart';
 import {useSettingsStore} from '../hooks/useStores';
-
-// iOS cannot present a modal while another one is still closing.
-const OPEN_DELAY_MS = 500;
 
 /**
  * Announces the restart when the layout direction is not the language's. It
@@ -23,19 +20,7 @@ export default function RestartSheet() {
     restartApp,
   } = useLayoutRestart();
   const isPostponed = useSettingsStore(state => state.isRestartPostponed);
-  const shouldOpen = isRestartNeeded && !isPostponed;
-  const [isOpen, setIsOpen] = useState(false);
-
-  useEffect(() => {
-    if (!shouldOpen) {
-      return;
-    }
-    const timeoutId = setTimeout(() => setIsOpen(true), OPEN_DELAY_MS);
-    return () => {
-      clearTimeout(timeoutId);
-      setIsOpen(false);
-    };
-  }, [shouldOpen]);
+  const isOpen = useDelayedOpen(isRestartNeeded && !isPostponed);
 
   return (
     <Sheet

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../hooks/useTheme';
+import {useWindowConstraints} from '../hooks/useWindowConstraints';
 import {RADIUS, SPACING} from '../styles/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
@@ -7,12 +8,17 @@ import Touchable from './Touchable';
 /** `options` is a list of `{value, label}`. */
 export default function SegmentedControl({label, options, value, onChange}) {
   const {colors} = useTheme();
+  const {isExtraNarrow} = useWindowConstraints();
 
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, {backgroundColor: colors.primaryTint}]}>
+      style={[
+        styles.track,
+        !isExtraNarrow && styles.row,
+        {backgroundColor: colors.primaryTint},
+      ]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -21,7 +27,7 @@ export default function SegmentedControl({label, options, value, onChange}) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}>
+            style={[styles.target, !isExtraNarrow && styles.rowTarget]}>
             <View
               style={[
                 styles.segment,
@@ -42,8 +48,10 @@ export default function SegmentedControl({label, options, value, onChange}) {
 }
 
 const styles = StyleSheet.create({
-  track: {flexDirection: 'row', borderRadius: RADIUS.button},
-  target: {flex: 1, padding: SPACING.xs},
+  track: {borderRadius: RADIUS.button},
+  row: {flexDirection: 'row'},
+  target: {padding: SPACING.xs},
+  rowTarget: {flex: 1},
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

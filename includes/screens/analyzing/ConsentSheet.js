@@ -4,7 +4,8 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import IconTile from '../../components/IconTile';
 import Sheet from '../../components/Sheet';
-import {useWindowConstraints} from '../../components/useWindowConstraints';
+import {useDelayedOpen} from '../../hooks/useDelayedOpen';
+import {useWindowConstraints} from '../../hooks/useWindowConstraints';
 import {SPACING} from '../../styles/theme';
 
 const STATEMENTS = [
@@ -16,9 +17,14 @@ const STATEMENTS = [
 export default function ConsentSheet({isOpen, onAccept, onDecline}) {
   const {t} = useTranslation();
   const {isNarrow} = useWindowConstraints();
+  // Counted from the mount, when the gallery or PDF picker starts to close.
+  const canOpen = useDelayedOpen(true);
 
   return (
-    <Sheet isOpen={isOpen} title={t('consent.title')} onClose={onDecline}>
+    <Sheet
+      isOpen={isOpen && canOpen}
+      title={t('consent.title')}
+      onClose={onDecline}>
       {STATEMENTS.map(({key, icon}) => (
         <View key={key} style={styles.statement}>
           {!isNarrow && <IconTile icon={icon} />}

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
-import {useWindowConstraints} from '../../components/useWindowConstraints';
+import {useWindowConstraints} from '../../hooks/useWindowConstraints';
 import {SPACING} from '../../styles/theme';
 
 const STEPS = ['reading', 'explaining', 'checking'];

@@ -7,7 +7,7 @@ import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import StatusLabel from '../../components/StatusLabel';
 import Touchable from '../../components/Touchable';
-import {useWindowConstraints} from '../../components/useWindowConstraints';
+import {useWindowConstraints} from '../../hooks/useWindowConstraints';
 import {buildExcerpt} from '../../domain/history/excerpt';
 import {buildRowFacts} from '../../domain/history/rowFacts';
 import {useFormatters} from '../../hooks/useFormatters';

@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import {useWindowConstraints} from '../../components/useWindowConstraints';
+import {useWindowConstraints} from '../../hooks/useWindowConstraints';
 import {SPACING} from '../../styles/theme';
 
 // The header and the message fill about this much of the window.

@@ -4,7 +4,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
-import {useWindowConstraints} from '../../components/useWindowConstraints';
+import {useWindowConstraints} from '../../hooks/useWindowConstraints';
 import {useServices} from '../../hooks/useServices';
 import {RADIUS, SPACING} from '../../styles/theme';
 import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useWindowConstraints} from '../../components/useWindowConstraints';
+import {useWindowConstraints} from '../../hooks/useWindowConstraints';
 import {SPACING} from '../../styles/theme';
 import CaptureAction from './CaptureAction';
 import ShutterButton from './ShutterButton';

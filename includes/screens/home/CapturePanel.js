@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import GradientBackground from '../../components/GradientBackground';
 import Icon from '../../components/Icon';
-import {useWindowConstraints} from '../../components/useWindowConstraints';
+import {useWindowConstraints} from '../../hooks/useWindowConstraints';
 import {useFooterLayoutHandler} from '../../hooks/flashMessages';
 import {RADIUS, SPACING} from '../../styles/theme';
 import {MAX_FIXED_FONT_SCALE} from '../../styles/typography';

@@ -7,7 +7,7 @@ import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import Touchable from '../../components/Touchable';
-import {useWindowConstraints} from '../../components/useWindowConstraints';
+import {useWindowConstraints} from '../../hooks/useWindowConstraints';
 import {useTheme} from '../../hooks/useTheme';
 import {RADIUS, SPACING} from '../../styles/theme';
 

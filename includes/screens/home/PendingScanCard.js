@@ -8,7 +8,7 @@ import Card from '../../components/Card';
 import ConfirmationSheet from '../../components/ConfirmationSheet';
 import IconButton from '../../components/IconButton';
 import IconTile from '../../components/IconTile';
-import {useWindowConstraints} from '../../components/useWindowConstraints';
+import {useWindowConstraints} from '../../hooks/useWindowConstraints';
 import {showErrorMessage} from '../../hooks/flashMessages';
 import {useFormatters} from '../../hooks/useFormatters';
 import {usePdfActions} from '../../hooks/usePdfActions';

@@ -1,5 +1,5 @@
 import {ScrollView, StyleSheet} from 'react-native';
-import {useWindowConstraints} from '../../components/useWindowConstraints';
+import {useWindowConstraints} from '../../hooks/useWindowConstraints';
 import {usePendingScans} from '../../hooks/usePendingScans';
 import {SPACING} from '../../styles/theme';
 import PendingScanCard from './PendingScanCard';

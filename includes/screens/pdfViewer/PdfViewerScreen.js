@@ -7,7 +7,7 @@ import Button from '../../components/Button';
 import ErrorScreen from '../../components/ErrorScreen';
 import ScreenFooter from '../../components/ScreenFooter';
 import ScreenHeader from '../../components/ScreenHeader';
-import {useWindowConstraints} from '../../components/useWindowConstraints';
+import {useWindowConstraints} from '../../hooks/useWindowConstraints';
 import {usePdfActions} from '../../hooks/usePdfActions';
 import {useServices} from '../../hooks/useServices';
 import {useTheme} from '../../hooks/useTheme';

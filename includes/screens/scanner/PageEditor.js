@@ -4,7 +4,7 @@ import Button from '../../components/Button';
 import ConfirmationSheet from '../../components/ConfirmationSheet';
 import Notice from '../../components/Notice';
 import ScreenFooter from '../../components/ScreenFooter';
-import {useWindowConstraints} from '../../components/useWindowConstraints';
+import {useWindowConstraints} from '../../hooks/useWindowConstraints';
 import {MAX_PDF_PAGE_COUNT} from '../../domain/pdfFiles';
 import PageGrid from './PageGrid';
 import PageSheet from './PageSheet';

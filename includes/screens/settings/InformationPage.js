@@ -4,7 +4,7 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import IconTile from '../../components/IconTile';
-import {useWindowConstraints} from '../../components/useWindowConstraints';
+import {useWindowConstraints} from '../../hooks/useWindowConstraints';
 import {SPACING} from '../../styles/theme';
 import SettingsPage from './SettingsPage';
 

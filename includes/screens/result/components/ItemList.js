@@ -1,6 +1,6 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import AppText from '../../../components/AppText';
-import {useWindowConstraints} from '../../../components/useWindowConstraints';
+import {useWindowConstraints} from '../../../hooks/useWindowConstraints';
 import {getTextDirection} from '../../../domain/languages';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useTone} from '../../../hooks/useTheme';

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
-import {useWindowConstraints} from '../../../components/useWindowConstraints';
+import {useWindowConstraints} from '../../../hooks/useWindowConstraints';
 import {useTheme} from '../../../hooks/useTheme';
 import {RADIUS, SPACING} from '../../../styles/theme';
 import FittedText from '../components/FittedText';
