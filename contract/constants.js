@@ -18,7 +18,7 @@ export const LANGUAGES = [
   'vi',
 ];
 
-export const KNOWN_CATEGORIES = [
+const KNOWN_CATEGORIES = [
   'document',
   'parcel',
   'medicine',

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-export const DOCUMENT_TYPES = [
+const DOCUMENT_TYPES = [
   'letter',
   'notice',
   'invoice',
@@ -9,7 +9,7 @@ export const DOCUMENT_TYPES = [
   'other',
 ];
 
-export const PAYMENT_METHODS = [
+const PAYMENT_METHODS = [
   'transfer',
   'direct_debit',
   'on_site',

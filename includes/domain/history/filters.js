@@ -9,7 +9,7 @@ export const EMPTY_FILTERS = {
   hasOpenDeadline: false,
 };
 
-export function hasActiveFilter({query, category, month, hasOpenDeadline}) {
+function hasActiveFilter({query, category, month, hasOpenDeadline}) {
   return Boolean(query.trim() || category || month || hasOpenDeadline);
 }
 
