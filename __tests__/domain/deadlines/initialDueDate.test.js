@@ -21,6 +21,7 @@ describe('computeInitialDueDate', () => {
     ['another date is day-first', '25/04/2026', '2026-08-07'],
     ['another date is month-first', '04/25/2026', '2026-07-08'],
     ['other dates use both orders', '25/04/2026 04/26/2026', '2026-07-08'],
+    ['a sort code resembles a date', 'Sort code 20-11-34', '2026-07-08'],
     ['a file number resembles a date', 'AB/25/04/2026', '2026-07-08'],
   ])('resolves 07/08/2026 when %s', (description, otherText, expected) => {
     expect(

@@ -3,6 +3,8 @@ import {findDates} from '../verification/findDates';
 import {LETTER_DATE_BASES} from './dueDate';
 
 const SLASH_OR_HYPHEN_DATE = /[-/] ?\d\d? ?[-/]/;
+// A British bank's sort code, such as `11-15-22`, parses as a month-first date.
+const SORT_CODE = /^\d\d-\d\d-\d\d$/;
 
 /** Returns the text that holds the date on which `rule` rests, or null. */
 function getDateQuote({calculationBasis, dateQuote, quote}) {
@@ -12,7 +14,7 @@ function getDateQuote({calculationBasis, dateQuote, quote}) {
 function findSlashDates(pageText) {
   const lines =
     pageText?.lines.filter(line => SLASH_OR_HYPHEN_DATE.test(line)) ?? [];
-  return findDates(lines.join('\n'));
+  return findDates(lines.join('\n')).filter(({text}) => !SORT_CODE.test(text));
 }
 
 function getProvenOrder(pageDates) {
