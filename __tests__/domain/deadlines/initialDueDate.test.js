@@ -35,6 +35,13 @@ describe('computeInitialDueDate', () => {
     ).toBe('2026-08-07');
   });
 
+  it('keeps an overdue date that the model reports', () => {
+    const rule = {...RULE, referenceDate: '2026-07-08'};
+    expect(
+      computeInitialDueDate(rule, {...DETAILS, issueDate: '2026-07-20'}, ''),
+    ).toBe('2026-07-08');
+  });
+
   it('does not rely on a letter date that is itself ambiguous', () => {
     const details = {...DETAILS, issueDate: '2026-08-06'};
     expect(

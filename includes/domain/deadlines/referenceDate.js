@@ -46,9 +46,12 @@ function getPossibleReadings(quoted, rule, details, pageText) {
     return [readingByOrder[order]];
   }
   const letterDate = getEarliestLetterDate(details, [quoted, ...pageDates]);
-  // A period can run from a date before the letter, such as an invoice date.
+  // A period can run from a date before the letter, such as an invoice date, and
+  // a payment reminder can name a due date that has passed.
   const canPrecedeLetter =
-    rule.calculationBasis === 'start_date' && !readings.includes(letterDate);
+    (rule.calculationBasis === 'start_date' &&
+      !readings.includes(letterDate)) ||
+    rule.referenceDate === readings[0];
   const laterReadings = readings.filter(
     date => letterDate && date >= letterDate,
   );
