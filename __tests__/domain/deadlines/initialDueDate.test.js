@@ -62,6 +62,12 @@ describe('computeInitialDueDate', () => {
     ).toBe('2026-08-01');
   });
 
+  it('reads the date from quote when dateQuote is blank', () => {
+    expect(computeInitialDueDate({...RULE, dateQuote: ''}, DETAILS, '')).toBe(
+      '2026-07-08',
+    );
+  });
+
   it('keeps the date of the model when the quote has no year', () => {
     expect(
       computeInitialDueDate({...RULE, dateQuote: '7 August'}, DETAILS, ''),

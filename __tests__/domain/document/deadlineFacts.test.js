@@ -16,6 +16,13 @@ describe('deadline facts', () => {
     });
   });
 
+  it('verifies a due date by its quote when dateQuote is blank', () => {
+    const analysis = buildInvoice({
+      deadlines: [{...PRINTED_RULE, dateQuote: ''}],
+    });
+    expect(getDeadlineFacts(analysis).verification.status).toBe('verified');
+  });
+
   it('does not verify a date whose time is not printed', () => {
     const analysis = buildInvoice({
       deadlines: [{...PRINTED_RULE, time: '09:30'}],

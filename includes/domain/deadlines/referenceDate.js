@@ -8,7 +8,7 @@ const SORT_CODE = /^\d\d-\d\d-\d\d$/;
 
 /** Returns the text that holds the date on which `rule` rests, or null. */
 function getDateQuote({calculationBasis, dateQuote, quote}) {
-  return dateQuote ?? (calculationBasis === 'due_date' ? quote : null);
+  return dateQuote?.trim() || (calculationBasis === 'due_date' ? quote : null);
 }
 
 function findSlashDates(pageText) {

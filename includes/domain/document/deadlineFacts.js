@@ -23,7 +23,7 @@ function checkReferenceDate(rule, pageText) {
     return UNVERIFIED;
   }
   return checkDate(
-    {date: rule.referenceDate, quote: rule.dateQuote ?? rule.quote},
+    {date: rule.referenceDate, quote: rule.dateQuote?.trim() || rule.quote},
     pageText,
   );
 }
