@@ -49,6 +49,16 @@ describe('computeInitialDueDate', () => {
     ).toBe('2026-07-08');
   });
 
+  it.each(['EN', 'English', ''])(
+    'treats documentLanguage "%s" as English',
+    documentLanguage => {
+      const details = {...DETAILS, documentLanguage, issueDate: '2026-08-06'};
+      expect(
+        computeInitialDueDate(RULE, details, '06/08/2026\nby 07/08/2026'),
+      ).toBe('2026-07-08');
+    },
+  );
+
   it('lets a start date precede the letter date', () => {
     const rule = {...RULE, calculationBasis: 'start_date', periodCount: 20};
     expect(

@@ -7,6 +7,7 @@ function buildAnalysis(details, fields) {
 describe('getPageText', () => {
   it.each([
     ['ru', 'camera', 'ru', 'Cymma 850'],
+    ['ru_RU', 'camera', 'en', 'Cymma 850'],
     ['ar', 'shared', 'en', '850 EUR'],
     ['ru', 'pdf', 'en', 'Cymma 850'],
     ['zh', 'camera', 'en', '850'],

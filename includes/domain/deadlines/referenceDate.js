@@ -1,3 +1,4 @@
+import {getLanguageCode} from '../languages';
 import {findQuotedDates} from '../verification/dates';
 import {findDates} from '../verification/findDates';
 import {LETTER_DATE_BASES} from './dueDate';
@@ -26,7 +27,9 @@ function getProvenOrder(pageDates) {
 
 /** English prints both orders, so the model's letter date may itself be a guess. */
 function getEarliestLetterDate({issueDate, documentLanguage}, printedDates) {
-  if (!documentLanguage?.startsWith('en')) {
+  const language = getLanguageCode(documentLanguage ?? '');
+  // A value that is no two-letter code may stand for English.
+  if (language.length === 2 && language !== 'en') {
     return issueDate;
   }
   const printed = printedDates.find(({readings}) =>

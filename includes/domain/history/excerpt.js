@@ -1,4 +1,5 @@
 import {parseReply} from '../analysisRecord';
+import {getLanguageCode} from '../languages';
 import {findSourceIndex} from './highlights';
 import {normalizeSearchText} from './searchText';
 
@@ -50,5 +51,7 @@ export function buildExcerpt(analysis, queryWords) {
   }
   const pageText = findExcerptText(analysis.fullText, word);
   const {documentLanguage = 'en'} = parseReply(analysis).details;
-  return pageText && {text: pageText, language: documentLanguage};
+  return (
+    pageText && {text: pageText, language: getLanguageCode(documentLanguage)}
+  );
 }

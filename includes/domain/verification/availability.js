@@ -1,4 +1,5 @@
 import {parseReply} from '../analysisRecord';
+import {getLanguageCode} from '../languages';
 import {buildPageText} from './pageText';
 import {createWordLookup} from './vocabulary';
 
@@ -25,9 +26,7 @@ const RECOGNIZED_SCRIPT_BY_LANGUAGE = {zh: 'han', hi: 'devanagari'};
 /** Returns a key of `WORD_BY_SCRIPT`, or undefined for Latin. */
 function getPrintedScript(details) {
   if (details.category === 'document') {
-    return getScriptOfLanguage(
-      details.documentLanguage.toLowerCase().split('-')[0],
-    );
+    return getScriptOfLanguage(getLanguageCode(details.documentLanguage));
   }
   if (details.category === 'medicine') {
     return Object.keys(WORD_BY_SCRIPT).find(script =>
