@@ -30,6 +30,18 @@ describe('deadline facts', () => {
     expect(getDeadlineFacts(analysis).verification.status).toBe('unverified');
   });
 
+  it.each([
+    {quote: 'bis zum 02.03.2027'},
+    {
+      quote: 'zwei Wochen vor dem 31.03.2027',
+      periodCount: -2,
+      periodUnit: 'weeks',
+    },
+  ])('asks to compare a due date of 31 March quoted as "$quote"', changes => {
+    const analysis = buildInvoice({deadlines: [{...PRINTED_RULE, ...changes}]});
+    expect(getDeadlineFacts(analysis).needsComparison).toBe(true);
+  });
+
   it('verifies the inputs of a calculated date, but never the date', () => {
     expect(
       getDeadlineFacts(buildInvoice({deadlines: [RECEIPT_RULE]})),

@@ -10,6 +10,24 @@ import {
   UNAVAILABLE,
   UNVERIFIED,
 } from '../verification';
+import {findQuotedDates} from '../verification/dates';
+
+/** True when a `due_date` rule also holds a period before that date, or quotes another date. */
+function isContradictory({
+  calculationBasis,
+  periodCount,
+  quote,
+  referenceDate,
+}) {
+  if (calculationBasis !== 'due_date') {
+    return false;
+  }
+  const quotedDates = findQuotedDates(quote).flatMap(({readings}) => readings);
+  return (
+    periodCount < 0 ||
+    (quotedDates.length > 0 && !quotedDates.includes(referenceDate))
+  );
+}
 
 function checkReferenceDate(rule, pageText) {
   if (!pageText) {
@@ -18,6 +36,7 @@ function checkReferenceDate(rule, pageText) {
   // The mark stands beside date and time, so it has to hold for both.
   if (
     rule.ambiguousDates ||
+    isContradictory(rule) ||
     (rule.time && !isVerified(checkTime(rule.time, pageText)))
   ) {
     return UNVERIFIED;
