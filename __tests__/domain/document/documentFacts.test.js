@@ -27,6 +27,11 @@ describe('buildDocumentFacts', () => {
     });
   });
 
+  it('verifies a refund that the model reports without its printed minus', () => {
+    const {amount} = buildFacts({paymentMethod: 'refund'}, 'Saldo -110,00 €');
+    expect(amount.verification.status).toBe('verified');
+  });
+
   it('marks no value when there is no recognized text', () => {
     expect(buildFacts({}, '')).toMatchObject({
       isVerificationAvailable: false,

@@ -31,6 +31,7 @@ describe('verifyAmount', () => {
     ['Gebühr - 75,00 €', 75, 'EUR'],
     ['Guthaben 8,79 €', -8.79, 'EUR'],
     ['−8,79 €', -8.79, 'EUR'],
+    ['£8.79CR', -8.79, 'GBP'],
     ['0,05', 0.05, null],
   ])('verifies "%s" as %d %s', (quote, value, currency) => {
     expect(verifyAmount({value, currency, quote}, `Total: ${quote}`)).toBe(
@@ -49,6 +50,8 @@ describe('verifyAmount', () => {
     ['-8,79 €', 8.79, 'EUR'],
     ['-€8.79', 8.79, 'EUR'],
     ['8,79- €', 8.79, 'EUR'],
+    ['8,79 €-', 8.79, 'EUR'],
+    ['£8.79 CR', 8.79, 'GBP'],
     ['1,5 Mio. €', 1.5, 'EUR'],
     ['Tel. 555 300', 555300, 'EUR'],
   ])('does not verify "%s" as %d %s', (quote, value, currency) => {

@@ -4,6 +4,13 @@ import {buildDeadlineFacts, selectPrimaryDeadline} from './deadlineFacts';
 import {buildPaymentFacts} from './paymentFacts';
 import {hasUnverifiedReplyValue} from './replyValues';
 
+/** A refund is negative, also when the model reports it without its sign. */
+function getSignedAmount({amount, paymentMethod}) {
+  return paymentMethod === 'refund' && amount.value > 0
+    ? {...amount, value: -amount.value}
+    : amount;
+}
+
 function buildWarnings({pageCount}, details, {iban}) {
   const {printedPageCount} = details;
   const warnings = details.warnings
@@ -68,7 +75,7 @@ export function buildDocumentFacts(analysis, now) {
     verification: checkAmount(entry, pageText),
   });
 
-  const amount = details.amount && addVerification(details.amount);
+  const amount = details.amount && addVerification(getSignedAmount(details));
   const otherAmounts = details.otherAmounts.map(addVerification);
   const amounts = [amount, ...otherAmounts].filter(Boolean);
   const payment = buildPaymentFacts(details, pageText);

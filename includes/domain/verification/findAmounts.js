@@ -22,11 +22,13 @@ const PRECEDING_WORD = new RegExp(`(${WORD})[.):]* *-?$`);
 const FOLLOWING_WORD = new RegExp(`^(?:[.,/]?-+)? *(${WORD})( *-?\\d)?`);
 
 const FRAGMENT_PREFIX = /(?:\d[-/:]|[a-z][-/]?|(?:^| )[.,]|#)$/;
-const FRAGMENT_SUFFIX = /^(?:[-/:]\d|-?[a-z])/;
+const FRAGMENT_SUFFIX = /^(?:[-/:]\d|-?(?!cr\b)[a-z])/;
 const DAY_AND_MONTH = /^(?:[12]?\d|3[01])\.(?:0[1-9]|1[0-2])$/;
 const ZERO_CENTS_DASH = /^[.,/]-/;
 const LEADING_MINUS = /(?:^|[^\d.,-])-(?:[a-z]{0,3}[$€£¥₹₺₽₴]? ?)$/;
-const TRAILING_MINUS = /^-(?![-\d])/;
+const TRAILING_MINUS = /^(?:-(?![-\d])| ?(?:€|eur)-(?!\S))/;
+// English bills mark a balance in the customer's favor as `45.00 CR`.
+const CREDIT_SUFFIX = /^ *cr\b/;
 
 const getUnitType = createWordLookup({
   measure:
@@ -91,7 +93,8 @@ function hasMinusSign({before, after}) {
   // A dash with a space after it is punctuation.
   return (
     (LEADING_MINUS.test(before) && !before.endsWith('- ')) ||
-    TRAILING_MINUS.test(after)
+    TRAILING_MINUS.test(after) ||
+    CREDIT_SUFFIX.test(after)
   );
 }
 
