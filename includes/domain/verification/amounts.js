@@ -32,7 +32,7 @@ function isMonetary(printed, quoted) {
 /** Matches the digits of `value` in any notation; only such lines are parsed. */
 function buildDigitPattern(value) {
   const digits = String(value).match(/\d/g) ?? [];
-  return new RegExp(`(?:^|\\D)${digits.join('\\D?')}0*(?!\\d)`);
+  return new RegExp(`(?:^|\\D)${digits.join('\\D*')}0*(?!\\d)`);
 }
 
 /** Returns the verification of `amount`, a `{value, currency, quote}`. */

@@ -17,6 +17,10 @@ const IBAN = /\b[a-z]{2}\d{2} [a-z\d]{4}(?: \d{1,4}(?![.,]?\d)){2,7}/g;
 const PHONE_NUMBER =
   /(?:\b(?:tel|telefon|phone|fax)[.: ]+|\+\d{1,3} (?=[\d ()/-]{9}))[\d ()/.-]+(?![,\d])/g;
 
+// The currency takes the place of the decimal separator: `12€50`, `12 руб. 50 коп.`
+const INFIX_EURO = /(?<=\d)(?<![.,]\d\d?)(€)(\d{2})(?![.,]?\d|€)/g;
+const INFIX_RUBLE_OR_HRYVNIA = /(?<=\d) ?(руб|грн)[а-я]*\.? ?(\d{2}) ?коп/g;
+
 const WORD = `[a-z]{0,2}\\$|[€£¥₹₺₽₴₫₩₪%‰°§]|人民币|[欧美日港]元|港币|英镑|[元円万亿]|[\\u0621-\\u064a]\\.[\\u0621-\\u064a]|[${LETTERS}]+`;
 const PRECEDING_WORD = new RegExp(`(${WORD})[.):]* *-?$`);
 const FOLLOWING_WORD = new RegExp(`^(?:[.,/]?-+)? *(${WORD})( *-?\\d)?`);
@@ -118,7 +122,9 @@ function hasAmountFormat({text, after}, {fractionLength}, decimalCount) {
 export function findAmounts(line, decimalCount) {
   const maskedLine = maskDates(line)
     .replace(IBAN, ' | ')
-    .replace(PHONE_NUMBER, ' | ');
+    .replace(PHONE_NUMBER, ' | ')
+    .replace(INFIX_EURO, ',$2 $1')
+    .replace(INFIX_RUBLE_OR_HRYVNIA, ',$2 $1 ');
   const amounts = [];
   let token = null;
   for (const match of maskedLine.matchAll(NUMBER)) {
