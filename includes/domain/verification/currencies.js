@@ -2,12 +2,12 @@ import {createWordLookup} from './vocabulary';
 
 // As printed in practice: ISO 4217 gives some of these an unused minor unit.
 const ZERO_DECIMAL_CODES =
-  'AFN CLP COP HUF IDR IQD IRR IRT ISK JPY KRW LBP PYG SYP UGX VND XAF XOF'.split(
+  'AFN CLP COP HUF IDR IQD IRR IRT ISK JPY KRW LBP PYG SYP UGX UZS VND XAF XOF'.split(
     ' ',
   );
 const THREE_DECIMAL_CODES = 'BHD JOD KWD LYD OMR TND'.split(' ');
 const TWO_DECIMAL_CODES =
-  'AED ARS AUD AZN BAM BDT BGN BRL BYN CAD CHF CNY CZK DKK DZD EGP EUR GBP GEL HKD ILS INR KES KZT LKR MAD MDL MKD MXN MYR NGN NOK NPR NZD PHP PKR PLN QAR RON RSD RUB SAR SEK SGD THB TRY TWD UAH USD UYU YER ZAR'.split(
+  'AED AMD ARS AUD AZN BAM BDT BGN BRL BYN CAD CHF CNY CZK DKK DZD EGP ETB EUR GBP GEL GHS HKD ILS INR KES KGS KZT LKR MAD MDL MKD MXN MYR NGN NOK NPR NZD PHP PKR PLN QAR RON RSD RUB SAR SEK SGD THB TJS TRY TWD TZS UAH USD UYU YER ZAR'.split(
     ' ',
   );
 const KNOWN_CODES = [
@@ -35,6 +35,7 @@ const getCodeList = createWordLookup({
   TRY: '₺ tl lira',
   'RUB BYN': '₽ р руб рубль рубля рублей',
   UAH: '₴ грн гривня гривні гривень',
+  BGN: 'лв лева',
   CZK: 'kč',
   HUF: 'ft',
   'SEK NOK DKK ISK': 'kr',
