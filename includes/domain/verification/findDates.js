@@ -17,6 +17,7 @@ const FORMATS = [
   {orders: ['dmy'], source: `${NUMBER}\\. ?${NUMBER}\\. ?${YEAR}`},
   {orders: ['dmy', 'mdy'], source: `${NUMBER} ?/ ?${NUMBER} ?/ ?${ANY_YEAR}`},
   {orders: ['dmy', 'mdy'], source: `${NUMBER}-${NUMBER}-${ANY_YEAR}`},
+  {orders: ['dmy'], source: `${NUMBER}-([a-z]{3})-(\\d{2})`},
   {
     orders: ['dmy'],
     source: `${NUMBER} +thang +${NUMBER}(?: +nam +|,? +|/)${YEAR}`,
