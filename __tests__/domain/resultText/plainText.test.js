@@ -41,6 +41,16 @@ This does not replace legal advice.
 Explained with Klarvo on 5 March 2027.`);
 });
 
+it('omits the colon of a blank label', () => {
+  const analysis = buildInvoiceWithoutTerms({
+    deadlines: [{...PRINTED_RULE, label: ''}],
+  });
+
+  expect(buildOutputs(analysis).plainText.split('\n')).toContain(
+    '31 March 2027',
+  );
+});
+
 it('lists the earliest deadline first', () => {
   const analysis = buildInvoiceWithoutTerms({
     deadlines: [PRINTED_RULE, RECEIPT_RULE],

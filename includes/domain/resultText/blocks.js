@@ -49,6 +49,13 @@ export function buildField({
   };
 }
 
+/** Returns "label: value", or only `value` when the model left `label` blank. */
+export function describeField({label, value}, translate) {
+  return isPresent(label)
+    ? translate('resultText.field', {label, value})
+    : value;
+}
+
 /** `tone` is `primary`, `warning` or `danger`. */
 export function buildNotice(tone, texts, title = null) {
   const messages = texts.filter(isPresent);

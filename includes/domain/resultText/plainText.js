@@ -1,5 +1,6 @@
 import {removeBidiControls} from '../bidi';
 import {getTextDirection} from '../languages';
+import {describeField} from './blocks';
 
 const LEFT_TO_RIGHT_ENDING = /[A-Za-z\u00C0-\u024F]\P{L}*$/u;
 
@@ -22,7 +23,7 @@ function listFieldLines(field, language, translate) {
   const {label, value, quote, notes, warnings} = field;
   const valueLines = needsOwnLine(field, language)
     ? [label, value]
-    : [translate('resultText.field', {label, value})];
+    : [describeField(field, translate)];
   return [...valueLines, ...warnings.map(markWarning), quote?.text, ...notes];
 }
 

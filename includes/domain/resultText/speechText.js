@@ -1,4 +1,5 @@
 import {removeBidiControls} from '../bidi';
+import {describeField} from './blocks';
 
 // Limited to ASCII and Latin letters, because Chinese has no space after a URL.
 const URL_PATTERN = /(?:https?:\/\/|www\.)[!-~\u00C0-\u024F]*[\w/]/gi;
@@ -24,7 +25,7 @@ function listFieldLines(field, language, translate) {
   const value =
     variant === 'identifier' ? spellIdentifier(field.value) : field.value;
   return [
-    translate('resultText.field', {label, value}),
+    describeField({label, value}, translate),
     ...warnings,
     ...listQuoteLines(quote, language),
     ...notes,
