@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {buildSampleAnalysis} from '../../../dev/sampleAnalyses';
 import {
   pressButton,
@@ -58,6 +59,29 @@ it('keeps the record on Cancel', async () => {
   await pressButton('Cancel');
 
   expect(await readStoredAnalyses(services)).toHaveLength(1);
+});
+
+it('shows no error while the deleted Result closes', async () => {
+  await openPaymentReminder();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await deleteOpenResult();
+
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(
+    'This analysis is no longer here',
+  );
+});
+
+it('explains a Result that was deleted from a screen above it', async () => {
+  await openPaymentReminder();
+  await pressButton('Mahnung');
+  await pressButton('Open glossary');
+  await pressButton('Mahnung');
+  await deleteOpenResult();
+
+  await pressButton('Back');
+
+  expect(screen.getByText('This analysis is no longer here')).toBeOnTheScreen();
 });
 
 it('deletes the PDF with its record', async () => {

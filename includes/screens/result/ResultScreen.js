@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
@@ -13,12 +14,13 @@ export default function ResultScreen({navigation, route}) {
     state.analyses.find(({id}) => id === route.params.analysisId),
   );
   const isLoading = useAnalysisStore(state => state.loadStatus === 'loading');
+  const isFocused = useIsFocused();
 
   if (analysis) {
     return <ResultContent key={analysis.id} analysis={analysis} />;
   }
   // After Delete the screen stays mounted for its exit transition.
-  if (!navigation.isFocused()) {
+  if (!isFocused) {
     return null;
   }
   if (isLoading) {
