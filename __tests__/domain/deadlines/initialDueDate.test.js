@@ -59,6 +59,13 @@ describe('computeInitialDueDate', () => {
     },
   );
 
+  it('does not rely on an ambiguous letter date in the format of a sort code', () => {
+    const details = {...DETAILS, issueDate: '2026-08-06'};
+    expect(
+      computeInitialDueDate(RULE, details, '06-08-26\nby 07/08/2026'),
+    ).toBe('2026-07-08');
+  });
+
   it('lets a start date precede the letter date', () => {
     const rule = {...RULE, calculationBasis: 'start_date', periodCount: 20};
     expect(

@@ -15,12 +15,15 @@ function getDateQuote({calculationBasis, dateQuote, quote}) {
 function findSlashDates(pageText) {
   const lines =
     pageText?.lines.filter(line => SLASH_OR_HYPHEN_DATE.test(line)) ?? [];
-  return findDates(lines.join('\n')).filter(({text}) => !SORT_CODE.test(text));
+  return findDates(lines.join('\n'));
 }
 
 function getProvenOrder(pageDates) {
   const orders = new Set(
-    pageDates.map(date => date.provenOrder).filter(Boolean),
+    pageDates
+      .filter(date => !SORT_CODE.test(date.text))
+      .map(date => date.provenOrder)
+      .filter(Boolean),
   );
   return orders.size === 1 ? [...orders][0] : null;
 }
