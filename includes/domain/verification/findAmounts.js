@@ -14,8 +14,9 @@ const NUMBER = new RegExp(
 );
 
 const IBAN = /\b[a-z]{2}\d{2} [a-z\d]{4}(?: \d{1,4}(?![.,]?\d)){2,7}/g;
+// On a bill, `Phone 39.99` is a charge and not a phone number.
 const PHONE_NUMBER =
-  /(?:\b(?:tel|telefon|phone|fax)[.: ]+|\+\d{1,3} (?=[\d ()/-]{9}))[\d ()/.-]+(?![,\d])/g;
+  /(?:\b(?:tel|telefon|phone|fax)[.: ]+(?![.: ]*\d{1,3}(?:[ .,']?\d{3})?[.,]\d\d(?![.,]?\d))|\+\d{1,3} (?=[\d ()/-]{9}))[\d ()/.-]+(?![,\d])/g;
 
 // The currency takes the place of the decimal separator: `12€50`, `12 руб. 50 коп.`
 const INFIX_EURO = /(?<=\d)(?<![.,]\d\d?)(€)(\d{2})(?![.,]?\d|€)/g;
