@@ -92,6 +92,7 @@ describe('checkTime', () => {
     ['09:30', '19:30'],
     ['02:30', '2:30 pm'],
     ['10:03', '10.03.2027'],
+    ['10:00', 'Fee 10.00 EUR'],
     ['09:00', '9:30 Uhr'],
   ])('does not find %s in "%s"', (time, text) => {
     expect(checkTime(time, buildPageText(text)).status).toBe('unverified');

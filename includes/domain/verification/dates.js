@@ -1,3 +1,4 @@
+import {findAmounts} from './findAmounts';
 import {findDates, maskDates} from './findDates';
 import {normalizeText} from './normalizeText';
 import {
@@ -52,13 +53,22 @@ function formatTime([, hourText, minuteText = '00', meridiem]) {
   return `${String(hour).padStart(2, '0')}:${minuteText}`;
 }
 
+function isAmount(timeMatch) {
+  return findAmounts(timeMatch.input, 2).some(
+    ({value, currencies}) =>
+      currencies.length > 0 && value === Number(timeMatch[0]),
+  );
+}
+
 /** Returns the verification of a time of day in the format `HH:MM`. */
 export function checkTime(time, pageText) {
   if (!pageText) {
     return UNAVAILABLE;
   }
   const hasTime = line =>
-    [...line.matchAll(TIME)].some(match => formatTime(match) === time);
+    [...line.matchAll(TIME)].some(
+      match => formatTime(match) === time && !isAmount(match),
+    );
   return searchLines(
     pageText,
     '',
