@@ -23,6 +23,8 @@ const reactNativeProject = {
 module.exports = {
   // The first render in a file transforms React Native's modules on demand.
   testTimeout: 180000,
+  // A single process otherwise grows beyond 2 GB over the whole suite.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',
