@@ -1,9 +1,12 @@
 import wordingByLanguage from '../wording/invoice.json';
 import {createLetterSample} from './createLetterSample';
-import {buildDate, buildDeadline, buildEuroAmount} from './printedValues';
+import {
+  buildDate,
+  buildEuroAmount,
+  buildPaymentDeadline,
+} from './printedValues';
 
 function buildFacts(today) {
-  const dueDate = buildDate(today, {days: 14});
   return {
     docType: 'invoice',
     sender: 'Radwerk Sonnenfeld',
@@ -17,13 +20,7 @@ function buildFacts(today) {
     paymentMethod: 'transfer',
     iban: 'DE81 1234 5678 0048 2736 15',
     reference: 'RE 58203',
-    deadlines: {
-      payment: buildDeadline({
-        deadlineType: 'payment',
-        date: dueDate,
-        quote: `bis zum ${dueDate.quote}`,
-      }),
-    },
+    deadlines: {payment: buildPaymentDeadline(today, {days: 14})},
     replyFlags: {isOptional: true, isObjection: false},
   };
 }

@@ -1,9 +1,12 @@
 import {wordingByLanguage} from '../wording/paymentReminder';
 import {createLetterSample} from './createLetterSample';
-import {buildDate, buildDeadline, buildEuroAmount} from './printedValues';
+import {
+  buildDate,
+  buildEuroAmount,
+  buildPaymentDeadline,
+} from './printedValues';
 
 function buildFacts(today) {
-  const dueDate = buildDate(today, {days: 10});
   return {
     docType: 'payment_reminder',
     sender: 'Stadtwerke Musterstadt',
@@ -13,13 +16,7 @@ function buildFacts(today) {
     paymentMethod: 'transfer',
     iban: 'DE89 3704 0044 0532 0130 00',
     reference: 'KD 4471 0926',
-    deadlines: {
-      payment: buildDeadline({
-        deadlineType: 'payment',
-        date: dueDate,
-        quote: `bis zum ${dueDate.quote}`,
-      }),
-    },
+    deadlines: {payment: buildPaymentDeadline(today, {days: 10})},
     replyFlags: {isOptional: true, isObjection: false},
   };
 }

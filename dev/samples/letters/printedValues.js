@@ -25,3 +25,12 @@ export function buildDeadline({date, ...rule}) {
     ...rule,
   };
 }
+
+export function buildPaymentDeadline(today, offset) {
+  const date = buildDate(today, offset);
+  return buildDeadline({
+    deadlineType: 'payment',
+    date,
+    quote: `bis zum ${date.quote}`,
+  });
+}

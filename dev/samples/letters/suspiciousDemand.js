@@ -1,9 +1,12 @@
 import wordingByLanguage from '../wording/suspiciousDemand.json';
 import {createLetterSample} from './createLetterSample';
-import {buildDate, buildDeadline, buildEuroAmount} from './printedValues';
+import {
+  buildDate,
+  buildEuroAmount,
+  buildPaymentDeadline,
+} from './printedValues';
 
 function buildFacts(today) {
-  const dueDate = buildDate(today, {days: 2});
   return {
     docType: 'payment_reminder',
     sender: 'Rapidex Forderungsbüro',
@@ -14,13 +17,7 @@ function buildFacts(today) {
     // The checksum is invalid on purpose.
     iban: 'LT45 9876 5432 7788 2345',
     reference: 'RX 99274',
-    deadlines: {
-      payment: buildDeadline({
-        deadlineType: 'payment',
-        date: dueDate,
-        quote: `bis zum ${dueDate.quote}`,
-      }),
-    },
+    deadlines: {payment: buildPaymentDeadline(today, {days: 2})},
     replyFlags: {isOptional: true, isObjection: false},
   };
 }
