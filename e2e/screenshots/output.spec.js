@@ -14,9 +14,14 @@ test('Action bar', async ({app}) => {
 });
 
 test('Reply versions', async ({app, language, page}) => {
-  test.skip(language === 'de', 'The German sample has no German translation.');
   await openResult(app);
-  await page.getByRole('radio').last().click();
+  await page
+    .getByRole('heading', {name: app.t('suggestedReply.title')})
+    .scrollIntoViewIfNeeded();
+  // The sample letter is German, so its reply has one version in German.
+  if (language !== 'de') {
+    await page.getByRole('radio').last().click();
+  }
   await app.capture('reply-translation');
 });
 
